@@ -1,0 +1,82 @@
+"""Resolves a bearer token to the buyer who sent it."""
+
+from dataclasses import dataclass
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Row, bindparam, select
+
+from lotlane.accounts.models import Company, CompanyStatus, User, UserSession
+from lotlane.accounts.tokens import InvalidTokenError, decode_session_id
+from lotlane.core.context import AppContext, Context
+from lotlane.core.errors import ApiError, ErrorCode
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+@dataclass(frozen=True)
+class Buyer:
+    session_id: UUID
+    user_id: UUID
+    company_id: UUID
+    is_admin: bool
+    delivery_country: str | None
+    delivery_postcode: str | None
+
+
+SELECT_BUYER = (
+    select(
+        UserSession.id.label("session_id"),
+        UserSession.user_id,
+        User.company_id,
+        User.is_admin,
+        User.delivery_country,
+        User.delivery_postcode,
+        Company.status.label("company_status"),
+    )
+    .join_from(UserSession, User)
+    .join(Company)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def require_active_company(status: CompanyStatus) -> None:
+    if status == CompanyStatus.SUSPENDED:
+        raise ApiError(ErrorCode.COMPANY_SUSPENDED, "The company has status=suspended")
+    if status == CompanyStatus.PENDING:
+        raise ApiError(ErrorCode.COMPANY_PENDING, "The company has status=pending")
+
+
+def authorize_buyer(row: Row[*tuple[Any, ...]] | None) -> Buyer:
+    """Return the buyer in a row of `SELECT_BUYER`, if the session exists and the company is active."""
+    if row is None:
+        raise InvalidTokenError
+    require_active_company(row.company_status)
+    return Buyer(
+        row.session_id, row.user_id, row.company_id, row.is_admin, row.delivery_country, row.delivery_postcode
+    )
+
+
+async def load_buyer(context: AppContext, session_id: UUID) -> Buyer:
+    async with context.database.connect() as connection:
+        result = await connection.execute(SELECT_BUYER, {"session_id": session_id})
+    return authorize_buyer(result.first())
+
+
+async def get_session_id(context: Context, credentials: BearerCredentials) -> UUID:
+    if credentials is None:
+        raise InvalidTokenError
+    return decode_session_id(context.settings, credentials.credentials)
+
+
+# The token's signature is verified, but its session and company are not yet checked.
+SessionId = Annotated[UUID, Depends(get_session_id)]
+
+
+async def get_current_buyer(context: Context, session_id: SessionId) -> Buyer:
+    return await load_buyer(context, session_id)
+
+
+CurrentBuyer = Annotated[Buyer, Depends(get_current_buyer)]

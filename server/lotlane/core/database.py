@@ -1,0 +1,66 @@
+"""The connection pool and the base class of all tables."""
+
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECTION_TIMEOUT_SEC = 3
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    def __init__(self, database_url: str, pool_size: int, statement_timeout_sec: int) -> None:
+        self.engine = create_async_engine(
+            build_driver_url(database_url),
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+            pool_size=pool_size,
+            max_overflow=0,
+            pool_timeout=CONNECTION_TIMEOUT_SEC,
+            hide_parameters=True,
+            connect_args={
+                "connect_timeout": CONNECTION_TIMEOUT_SEC,
+                "options": f"-c timezone=UTC -c jit=off -c statement_timeout={statement_timeout_sec}s",
+            },
+        )
+        self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+
+    def connect(self) -> AsyncConnection:
+        """Return a connection on which every statement commits by itself."""
+        return self.engine.connect()
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Return a connection whose transaction commits at the end of the `async with` block."""
+        return self._transactional_engine.begin()

@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from lotlane.accounts.authentication import CurrentBuyer
+from lotlane.core.context import Context
+from lotlane.vehicles import service
+from lotlane.vehicles.schemas import VehicleDetail
+
+router = APIRouter(tags=["vehicles"])
+
+
+@router.get("/vehicles/{vehicle_id}")
+async def get_vehicle(context: Context, buyer: CurrentBuyer, vehicle_id: UUID) -> VehicleDetail:
+    return await service.get_vehicle(context, buyer, vehicle_id)

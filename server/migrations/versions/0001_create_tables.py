@@ -1,0 +1,355 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auctions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("increment_eur", sa.Integer(), nullable=False),
+        sa.Column("extension_sec", sa.Integer(), nullable=False),
+        sa.Column(
+            "vat_regime",
+            sa.Enum("margin", "vat", name="vatregime", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("lot_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "published_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_auctions_start_before_end")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auctions")),
+    )
+    op.create_index(op.f("ix_auctions_ends_at"), "auctions", ["ends_at"], unique=False)
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("vat_number", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", "pending", name="companystatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", "fr", "nl", "es", "it", "pl", name="locale", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("preferred_makes", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("preferred_countries", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("notify_new_auction", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("notify_saved_search", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("notify_outbid", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("notify_closing", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("delivery_country", sa.Text(), nullable=True),
+        sa.Column("delivery_postcode", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_company_id"), "users", ["company_id"], unique=False)
+    op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auction_id", sa.Uuid(), nullable=False),
+        sa.Column("lot_number", sa.Integer(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("make_key", sa.Text(), nullable=False),
+        sa.Column("model_key", sa.Text(), nullable=False),
+        sa.Column("variant", sa.Text(), nullable=False),
+        sa.Column("first_registration", sa.Date(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=False),
+        sa.Column("mileage_guaranteed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "fuel",
+            sa.Enum(
+                "petrol",
+                "diesel",
+                "hybrid",
+                "plugin_hybrid",
+                "electric",
+                "lpg",
+                "cng",
+                name="fuel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "gearbox",
+            sa.Enum("manual", "automatic", name="gearbox", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body_type", sa.Text(), nullable=False),
+        sa.Column("colour", sa.Text(), nullable=False),
+        sa.Column("power_kw", sa.Integer(), nullable=False),
+        sa.Column("location_country", sa.Text(), nullable=False),
+        sa.Column("location_postcode", sa.Text(), nullable=False),
+        sa.Column("start_price_eur", sa.Integer(), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("damage_report", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("maintenance_entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "published_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("scheduled_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lot_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "sold", "unsold", "withdrawn", name="lotstatus", native_enum=False, length=32),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("current_bid_eur", sa.Integer(), nullable=True),
+        sa.Column("bid_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("leading_company_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "highest_bids", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.CheckConstraint(
+            "(current_bid_eur IS NULL) = (leading_company_id IS NULL)",
+            name=op.f("ck_vehicles_bid_has_leader"),
+        ),
+        sa.ForeignKeyConstraint(["auction_id"], ["auctions.id"], name=op.f("fk_vehicles_auction_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+    )
+    op.create_index(op.f("ix_vehicles_auction_id"), "vehicles", ["auction_id"], unique=False)
+    op.create_index(
+        "ix_vehicles_open_by_end",
+        "vehicles",
+        ["lot_ends_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "new_auction",
+                "saved_search",
+                "outbid",
+                "closing_soon",
+                "won",
+                "lot_withdrawn",
+                "purchase_updated",
+                name="alerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(
+        "ix_alerts_not_pushed",
+        "alerts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("pushed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_alerts_user_id_created_at_id"), "alerts", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "bids",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_eur", sa.Integer(), nullable=False),
+        sa.Column("placed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "leading", "outbid", "won", "lost", "rejected", name="bidstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reject_reason",
+            sa.Enum(
+                "invalid_credentials",
+                "invalid_token",
+                "company_suspended",
+                "company_pending",
+                "not_found",
+                "method_not_allowed",
+                "bid_id_conflict",
+                "bid_expired",
+                "auction_not_started",
+                "lot_closed",
+                "company_already_leading",
+                "bid_limit_reached",
+                "bid_below_minimum",
+                "bid_above_limit",
+                "transport_not_available",
+                "quote_expired",
+                "booking_not_allowed",
+                "saved_search_limit_reached",
+                "claim_not_allowed",
+                "lot_not_editable",
+                "invalid_transition",
+                "email_already_used",
+                "payload_too_large",
+                "unsupported_media_type",
+                "validation_failed",
+                "invalid_postcode",
+                "unknown_postcode",
+                "rate_limited",
+                "internal_error",
+                "service_unavailable",
+                name="errorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("vehicle_id"), "="),
+            where=sa.text("state IN ('leading', 'won')"),
+            deferrable="True",
+            using="btree",
+            name="ex_bids_one_leader_per_lot",
+        ),
+        sa.CheckConstraint(
+            "(state = 'rejected') = (reject_reason IS NOT NULL)", name=op.f("ck_bids_rejection_has_reason")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_bids_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bids_user_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_bids_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bids")),
+    )
+    op.create_index(
+        op.f("ix_bids_company_id_user_id"),
+        "bids",
+        ["company_id", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'rejected'"),
+    )
+    op.create_index(
+        op.f("ix_bids_vehicle_id_amount_eur"),
+        "bids",
+        ["vehicle_id", "amount_eur"],
+        unique=True,
+        postgresql_where=sa.text("state <> 'rejected'"),
+    )
+    op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favourites_user_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_favourites_vehicle_id")),
+        sa.PrimaryKeyConstraint("user_id", "vehicle_id", name=op.f("pk_favourites")),
+    )
+    op.create_index(op.f("ix_favourites_vehicle_id"), "favourites", ["vehicle_id"], unique=False)
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("price_eur", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "paid",
+                "in_transport",
+                "delivered",
+                "claim_open",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="awaiting_payment",
+            nullable=False,
+        ),
+        sa.Column("transport_order_id", sa.Uuid(), nullable=True),
+        sa.Column("won_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("in_transport_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchases_company_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_purchases_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("vehicle_id", name=op.f("uq_purchases_vehicle_id")),
+    )
+    op.create_index(
+        op.f("ix_purchases_company_id_won_at_id"), "purchases", ["company_id", "won_at", "id"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("renewed_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_purchases_company_id_won_at_id"), table_name="purchases")
+    op.drop_table("purchases")
+    op.drop_index(op.f("ix_favourites_vehicle_id"), table_name="favourites")
+    op.drop_table("favourites")
+    op.drop_index(
+        op.f("ix_bids_vehicle_id_amount_eur"),
+        table_name="bids",
+        postgresql_where=sa.text("state <> 'rejected'"),
+    )
+    op.drop_index(
+        op.f("ix_bids_company_id_user_id"), table_name="bids", postgresql_where=sa.text("state <> 'rejected'")
+    )
+    op.drop_table("bids")
+    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index("ix_alerts_not_pushed", table_name="alerts", postgresql_where=sa.text("pushed_at IS NULL"))
+    op.drop_table("alerts")
+    op.drop_index(
+        "ix_vehicles_open_by_end", table_name="vehicles", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_vehicles_auction_id"), table_name="vehicles")
+    op.drop_table("vehicles")
+    op.drop_index(op.f("ix_users_company_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("companies")
+    op.drop_index(op.f("ix_auctions_ends_at"), table_name="auctions")
+    op.drop_table("auctions")
