@@ -1,0 +1,36 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Image, StyleSheet } from 'react-native';
+import type { ImageProps } from '../../src/services/image/types';
+import type { TokenStorage } from '../../src/services/tokenStorage/types';
+import type { Services } from '../../src/services/types';
+
+function FakeImage({ uri, headers, resizeMode, onError }: ImageProps) {
+  return (
+    <Image
+      source={{ uri, headers }}
+      resizeMode={resizeMode}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function createFakeTokenStorage(): TokenStorage {
+  const storage = createAsyncStorage('fake-keychain');
+  return {
+    load: () => storage.getItem('session'),
+    save: value => storage.setItem('session', value),
+    clear: () => storage.removeItem('session'),
+  };
+}
+
+export function createFakeServices(connection: Pick<Services, 'apiUrl' | 'httpAdapter'>) {
+  return {
+    ...connection,
+    websiteUrl: 'https://example.com',
+    Image: FakeImage,
+    tokenStorage: createFakeTokenStorage(),
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

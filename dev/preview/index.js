@@ -1,0 +1,15 @@
+// The entry of the browser preview.
+import { AccessibilityInfo, AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { createFakeServices } from '../fakes/createFakeServices';
+
+// A browser cannot detect a screen reader, and react-native-web always reports one.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
+
+const services = createFakeServices({ apiUrl: `http://${window.location.hostname}:${window.apiPort}` });
+// End-to-end tests control the fakes through this reference.
+window.services = services;
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

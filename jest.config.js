@@ -1,0 +1,26 @@
+const ESM_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@likashefqet',
+  'lucide-react-native',
+  'lodash-es',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['./jest.setup.js'],
+  fakeTimers: { enableGlobally: true },
+  // The first test of a run with an empty cache includes transforming React Native.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,34 @@
+/* eslint-env jest */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const EXPECTED_WARNINGS = [
+  /InteractionManager has been deprecated/,
+  /Some of the callbacks in the gesture are worklets/,
+];
+let unexpectedMessages = [];
+
+beforeEach(() => {
+  require('@react-native-async-storage/async-storage/jest').clearAllMockStorages();
+  unexpectedMessages = [];
+  for (const method of ['warn', 'error']) {
+    jest.spyOn(console, method).mockImplementation((...parts) => {
+      const message = require('node:util').format(...parts);
+      if (!EXPECTED_WARNINGS.some(pattern => pattern.test(message))) {
+        unexpectedMessages.push(message);
+      }
+    });
+  }
+});
+
+afterEach(() => {
+  expect(unexpectedMessages).toEqual([]);
+});

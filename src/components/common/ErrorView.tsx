@@ -1,0 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../i18n/labels';
+import { getApiError } from '../../services/api/errors';
+import { Button } from './Button';
+import { EmptyListView } from './EmptyListView';
+
+export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const { code } = getApiError(error);
+  return (
+    <EmptyListView
+      icon={code === 'unreachable' ? WifiOff : CircleAlert}
+      tone="warning"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error)}
+    >
+      {code !== 'not_found' && (
+        <Button label={t('common.retry')} icon={RotateCcw} onPress={() => onRetry()} />
+      )}
+    </EmptyListView>
+  );
+}

@@ -1,0 +1,15 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './layout';
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <Row gap="sm" role="alert" aria-live="polite">
+      <Icon icon={CircleAlert} size={15} color="danger" />
+      <AppText variant="label" color="danger">
+        {message}
+      </AppText>
+    </Row>
+  );
+}

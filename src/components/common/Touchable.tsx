@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({ style, ...props }: TouchableProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !isMotionReduced && styles.scaled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.8 },
+  scaled: { transform: [{ scale: 0.98 }] },
+});

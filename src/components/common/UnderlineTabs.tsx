@@ -1,0 +1,56 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import type { TabsProps } from './SegmentedControl';
+import { Touchable } from './Touchable';
+
+export function UnderlineTabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <AppText variant="label" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+              {option.label}
+            </AppText>
+            {option.count !== undefined && (
+              <AppText variant="numberCaption" color="textTertiary">
+                {option.count}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
+  tab: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.transparent,
+  },
+  selected: { borderColor: colors.accent },
+});

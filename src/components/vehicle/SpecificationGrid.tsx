@@ -1,0 +1,66 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Car from 'lucide-react-native/icons/car';
+import Cog from 'lucide-react-native/icons/cog';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getLabel } from '../../i18n/labels';
+import type { VehicleDetail } from '../../services/api/schema';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/layout';
+
+export function SpecificationGrid({ vehicle }: { vehicle: VehicleDetail }) {
+  const { t } = useTranslation();
+  const { formatKm, formatRegistration } = useFormatters();
+  const cells = [
+    { icon: Calendar, label: t('vehicle.registered'), value: formatRegistration(vehicle.firstRegistration) },
+    { icon: Fuel, label: t('vehicle.fuel'), value: t(`common.fuel.${vehicle.fuel}`) },
+    { icon: Cog, label: t('vehicle.gearbox'), value: t(`common.gearbox.${vehicle.gearbox}`) },
+    { icon: Zap, label: t('vehicle.power'), value: `${vehicle.powerKw} kW` },
+    { icon: Car, label: t('vehicle.body'), value: getLabel('bodyType', vehicle.bodyType) },
+    { icon: Palette, label: t('vehicle.colour'), value: getLabel('colour', vehicle.colour) },
+  ];
+  return (
+    <Card isFlush>
+      <Row spread wrap style={styles.mileage}>
+        <AppText variant="numberMedium">{formatKm(vehicle.mileageKm)}</AppText>
+        {vehicle.mileageGuaranteed && (
+          <Badge tone="success" icon={ShieldCheck} label={t('vehicle.guaranteedMileage')} />
+        )}
+      </Row>
+      <View style={styles.grid}>
+        {cells.map(({ icon, label, value }) => (
+          <Column key={label} gap="xxs" style={styles.cell}>
+            <Row gap="xs">
+              <Icon icon={icon} size={13} color="textTertiary" />
+              <AppText variant="caption" color="textTertiary">
+                {label}
+              </AppText>
+            </Row>
+            <AppText variant="bodyStrong">{value}</AppText>
+          </Column>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mileage: { padding: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
+  cell: {
+    width: '33.33%',
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+});

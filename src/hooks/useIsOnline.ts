@@ -1,0 +1,5 @@
+import { useNetInfo } from '@react-native-community/netinfo';
+
+export function useIsOnline(): boolean {
+  return useNetInfo().isConnected !== false;
+}

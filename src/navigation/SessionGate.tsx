@@ -1,0 +1,44 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BidSheet } from '../components/bidding/BidSheet';
+import { colors } from '../constants/theme';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectIsSignedIn } from '../store/sessionSlice';
+import { restoreSession } from '../store/sessionThunks';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { RootNavigator } from './RootNavigator';
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+/** Sign-in covers the screens of an expired session without unmounting them, so that drafts survive. */
+export function SessionGate() {
+  const dispatch = useAppDispatch();
+  const isRestored = useAppSelector(state => state.session.isRestored);
+  const userId = useAppSelector(state => state.session.user?.id);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+
+  return (
+    <>
+      {userId && (
+        <View key={userId} aria-hidden={!isSignedIn} style={StyleSheet.absoluteFill}>
+          <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
+            <RootNavigator />
+            <BidSheet />
+          </NavigationContainer>
+        </View>
+      )}
+      {isRestored && !isSignedIn && (
+        <View style={StyleSheet.absoluteFill}>
+          <SignInScreen />
+        </View>
+      )}
+    </>
+  );
+}

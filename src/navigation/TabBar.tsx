@@ -1,0 +1,105 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import Heart from 'lucide-react-native/icons/heart';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
+import { AppText } from '../components/common/AppText';
+import { Fade } from '../components/common/Fade';
+import { Icon } from '../components/common/Icon';
+import { Touchable } from '../components/common/Touchable';
+import { colors, radii, sizes, spacing } from '../constants/theme';
+import type { TabParamList } from './types';
+
+const TAB_ICONS = { Home: House, Auctions: Gavel, Search, Favourites: Heart, Activity: ReceiptText };
+const SEARCH_BUTTON_SIZE = 58;
+
+interface Props {
+  names: (keyof TabParamList)[];
+  selectedIndex: number;
+  onSelect: (name: keyof TabParamList) => void;
+}
+
+export function TabBar({ names, selectedIndex, onSelect }: Props) {
+  const { t } = useTranslation();
+  const bottom = Math.max(useSafeAreaInsets().bottom - spacing.md, spacing.lg);
+  return (
+    <>
+      <Fade edge="bottom" height={bottom + sizes.tabBar + spacing.xxl} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {names.map((name, index) => {
+          const isSelected = index === selectedIndex;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => onSelect(name)}
+              style={styles.tab}
+            >
+              {name === 'Search' ? <SearchButton /> : <Icon icon={TAB_ICONS[name]} size={22} color={color} />}
+              <AppText variant="captionSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </AppText>
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+function SearchButton() {
+  return (
+    <View style={styles.searchButton}>
+      <Svg viewBox="0 0 2 2" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id="searchButton" x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={colors.brandStart} />
+            <Stop offset="1" stopColor={colors.brandEnd} />
+          </LinearGradient>
+        </Defs>
+        <Circle cx={1} cy={1} r={1} fill="url(#searchButton)" />
+      </Svg>
+      <View>
+        <Icon icon={Search} size={24} strokeWidth={2.4} color="textOnFill" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceRaised,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, paddingBottom: 3 },
+  indicator: { width: 16, height: 3, borderRadius: radii.pill },
+  selectedIndicator: { backgroundColor: colors.accent },
+  searchButton: {
+    position: 'absolute',
+    top: -22,
+    width: SEARCH_BUTTON_SIZE,
+    height: SEARCH_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.background,
+  },
+});

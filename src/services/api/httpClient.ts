@@ -1,0 +1,13 @@
+import axios, { type AxiosInstance } from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../../constants/config';
+import type { Services } from '../types';
+
+export function createHttpClient({ apiUrl, httpAdapter }: Services): AxiosInstance {
+  return axios.create({
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    // FastAPI reads `fuel=a&fuel=b` and ignores axios's default `fuel[]=a`.
+    paramsSerializer: { indexes: null },
+  });
+}

@@ -1,0 +1,50 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { ThunkAction, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+import { api } from '../services/api/api';
+import { createHttpClient } from '../services/api/httpClient';
+import type { Services } from '../services/types';
+import { bidFlowSlice } from './bidFlowSlice';
+import { lotsSlice } from './lotsSlice';
+import { startSessionListeners } from './sessionListeners';
+import { sessionSlice, userDataCleared } from './sessionSlice';
+import { toastSlice } from './toastSlice';
+
+export interface StoreDependencies {
+  services: Services;
+  httpClient: AxiosInstance;
+}
+
+const combinedReducer = combineSlices(api, bidFlowSlice, lotsSlice, sessionSlice, toastSlice);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  const isCleared = state && userDataCleared.match(action);
+  return combinedReducer(isCleared ? { session: state.session, api: state.api } : state, action);
+}
+
+export function createStore(services: Services) {
+  const dependencies: StoreDependencies = { services, httpClient: createHttpClient(services) };
+  const listenerMiddleware = createListenerMiddleware({ extra: dependencies });
+  const startListening = listenerMiddleware.startListening as StartListening;
+  startSessionListeners(startListening);
+
+  return configureStore({
+    reducer: reduceRootState,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks walk the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;

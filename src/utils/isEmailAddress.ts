@@ -1,0 +1,3 @@
+export function isEmailAddress(text: string): boolean {
+  return /^[^@\s]+@[^@\s]+$/.test(text.trim());
+}
