@@ -3,6 +3,11 @@ import { Image, StyleSheet } from 'react-native';
 import type { ImageProps } from '../../src/services/image/types';
 import type { TokenStorage } from '../../src/services/tokenStorage/types';
 import type { Services } from '../../src/services/types';
+import { FakeCameraService } from './FakeCameraService';
+import { FakeDeviceInfo } from './FakeDeviceInfo';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePushService } from './FakePushService';
+import { FakeSocketFactory } from './FakeSocketFactory';
 
 function FakeImage({ uri, headers, resizeMode, onError }: ImageProps) {
   return (
@@ -29,6 +34,11 @@ export function createFakeServices(connection: Pick<Services, 'apiUrl' | 'httpAd
     ...connection,
     websiteUrl: 'https://example.com',
     Image: FakeImage,
+    camera: new FakeCameraService(),
+    deviceInfo: new FakeDeviceInfo(),
+    photoPicker: new FakePhotoPicker(),
+    push: new FakePushService(),
+    sockets: new FakeSocketFactory(),
     tokenStorage: createFakeTokenStorage(),
   } satisfies Services;
 }

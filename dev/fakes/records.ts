@@ -23,6 +23,7 @@ export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
     notifyClosing: true,
     deliveryCountry: null,
     deliveryPostcode: null,
+    deliveryTown: null,
     ...overrides,
   };
 }
@@ -45,6 +46,7 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     bidStatus: 'none',
     companyBidEur: null,
     isColleagueBid: false,
+    proxyBidEur: null,
     auctionId: 'auction-1',
     auctionTitle: 'Utrecht Lease Returns',
     lotNumber: 27,
@@ -68,6 +70,7 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     damageReport: [],
     maintenanceEntries: [],
     isFavourite: false,
+    transport: null,
     ...overrides,
   };
 }

@@ -5,14 +5,17 @@ from functools import cache
 
 from celery import Celery
 
+from lotlane.alerts.tasks import JOBS as ALERT_JOBS
 from lotlane.bidding.tasks import JOBS as BIDDING_JOBS
 from lotlane.core.context import AppContext, create_context
 from lotlane.core.jobs import JOB_STATEMENT_TIMEOUT_SEC
 from lotlane.core.logging import configure_logging
 from lotlane.core.mail import Mailer
 from lotlane.core.settings import Settings
+from lotlane.mail.tasks import JOBS as MAIL_JOBS
+from lotlane.saved_searches.tasks import JOBS as SAVED_SEARCH_JOBS
 
-JOBS = [*BIDDING_JOBS]
+JOBS = [*BIDDING_JOBS, *ALERT_JOBS, *SAVED_SEARCH_JOBS, *MAIL_JOBS]
 # A run that waited this many intervals in the queue is dropped, because a newer one follows it.
 EXPIRY_INTERVAL_COUNT = 5
 

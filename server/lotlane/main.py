@@ -6,16 +6,33 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from lotlane.accounts.router import router as accounts_router
+from lotlane.activity.router import router as activity_router
+from lotlane.alerts.router import router as alerts_router
+from lotlane.auction_overview.router import router as auction_overview_router
 from lotlane.bidding.router import router as bidding_router
+from lotlane.bookings.router import router as bookings_router
+from lotlane.claims.router import router as claims_router
 from lotlane.core.context import create_context
 from lotlane.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from lotlane.core.health import router as health_router
 from lotlane.core.logging import RequestLogMiddleware, configure_logging
 from lotlane.core.mail import Mailer
 from lotlane.core.settings import Settings, load_settings
+from lotlane.favourites.router import router as favourites_router
+from lotlane.feedback.router import router as feedback_router
 from lotlane.operator.router import router as operator_router
+from lotlane.operator.settlement_router import router as settlement_router
+from lotlane.operator.tariffs_router import router as tariffs_router
+from lotlane.operator.transport_orders_router import router as transport_orders_router
+from lotlane.operator.withdrawal_router import router as withdrawal_router
+from lotlane.password_reset.router import router as password_reset_router
+from lotlane.profile.router import router as profile_router
 from lotlane.purchases.router import router as purchases_router
+from lotlane.realtime.router import router as realtime_router
+from lotlane.recommendations.router import router as recommendations_router
+from lotlane.saved_searches.router import router as saved_searches_router
 from lotlane.search.router import router as search_router
+from lotlane.transport.router import router as transport_router
 from lotlane.vehicles.router import router as vehicles_router
 
 API_STATEMENT_TIMEOUT_SEC = 5
@@ -27,7 +44,24 @@ ROUTERS = [
     vehicles_router,
     accounts_router,
     purchases_router,
+    activity_router,
+    alerts_router,
+    auction_overview_router,
+    bookings_router,
+    claims_router,
+    favourites_router,
+    feedback_router,
+    password_reset_router,
+    profile_router,
+    realtime_router,
+    recommendations_router,
+    saved_searches_router,
+    transport_router,
     operator_router,
+    settlement_router,
+    tariffs_router,
+    transport_orders_router,
+    withdrawal_router,
     health_router,
 ]
 

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OutbidBanner } from '../components/alert/OutbidBanner';
 import { BidSheet } from '../components/bidding/BidSheet';
 import { colors } from '../constants/theme';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -31,6 +32,7 @@ export function SessionGate() {
           <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
             <RootNavigator />
             <BidSheet />
+            <OutbidBanner />
           </NavigationContainer>
         </View>
       )}

@@ -8,10 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { AppText } from '../components/common/AppText';
+import { CountBadge } from '../components/common/CountBadge';
 import { Fade } from '../components/common/Fade';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useOutbidCount } from '../hooks/useOutbidCount';
 import type { TabParamList } from './types';
 
 const TAB_ICONS = { Home: House, Auctions: Gavel, Search, Favourites: Heart, Activity: ReceiptText };
@@ -25,6 +27,7 @@ interface Props {
 
 export function TabBar({ names, selectedIndex, onSelect }: Props) {
   const { t } = useTranslation();
+  const outbidCount = useOutbidCount();
   const bottom = Math.max(useSafeAreaInsets().bottom - spacing.md, spacing.lg);
   return (
     <>
@@ -47,6 +50,7 @@ export function TabBar({ names, selectedIndex, onSelect }: Props) {
               <AppText variant="captionSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </AppText>
+              {name === 'Activity' && <CountBadge count={outbidCount} style={styles.badge} />}
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
             </Touchable>
           );
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, paddingBottom: 3 },
+  badge: { top: spacing.xs, left: '56%' },
   indicator: { width: 16, height: 3, borderRadius: radii.pill },
   selectedIndicator: { backgroundColor: colors.accent },
   searchButton: {

@@ -6,8 +6,21 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Search: 'search', Activity: 'activity' } },
+      Tabs: {
+        screens: {
+          Home: '',
+          Auctions: 'auctions',
+          Search: 'search',
+          Favourites: 'favourites',
+          Activity: 'activity',
+        },
+      },
       VehicleDetail: 'vehicles/:vehicleId',
+      AuctionDetail: 'auctions/:auctionId',
+      TransportCalculator: 'vehicles/:vehicleId/transport',
+      PurchaseDetail: 'purchases/:purchaseId',
+      Alerts: 'alerts',
+      Profile: 'profile',
     },
   },
 };

@@ -1,4 +1,9 @@
 import { NativeImage } from './image/NativeImage';
+import { createNativeCameraService } from './camera/nativeCameraService';
+import { createNativeDeviceInfo } from './deviceInfo/nativeDeviceInfo';
+import { createNativePhotoPicker } from './photoPicker/nativePhotoPicker';
+import { createNativePushService } from './push/nativePushService';
+import { createNativeSocketFactory } from './sockets/nativeSocketFactory';
 import { nativeTokenStorage } from './tokenStorage/nativeTokenStorage';
 import type { Services } from './types';
 
@@ -6,6 +11,11 @@ export function createNativeServices(addresses: Pick<Services, 'apiUrl' | 'websi
   return {
     ...addresses,
     Image: NativeImage,
+    camera: createNativeCameraService(),
+    deviceInfo: createNativeDeviceInfo(),
+    photoPicker: createNativePhotoPicker(),
+    push: createNativePushService(),
+    sockets: createNativeSocketFactory(),
     tokenStorage: nativeTokenStorage,
   };
 }

@@ -1,5 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import type { ImageComponent } from './image/types';
+import type { CameraService } from './camera/types';
+import type { DeviceInfo } from './deviceInfo/types';
+import type { PhotoPicker } from './photoPicker/types';
+import type { PushService } from './push/types';
+import type { SocketFactory } from './sockets/types';
 import type { TokenStorage } from './tokenStorage/types';
 
 /** Everything that depends on the device or the deployment. The entry point passes it to `App`. */
@@ -10,5 +15,10 @@ export interface Services {
   /** Replaces axios's own transport. */
   httpAdapter?: AxiosAdapter;
   Image: ImageComponent;
+  camera: CameraService;
+  deviceInfo: DeviceInfo;
+  photoPicker: PhotoPicker;
+  push: PushService;
+  sockets: SocketFactory;
   tokenStorage: TokenStorage;
 }

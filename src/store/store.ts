@@ -5,6 +5,15 @@ import { api } from '../services/api/api';
 import { createHttpClient } from '../services/api/httpClient';
 import type { Services } from '../services/types';
 import { bidFlowSlice } from './bidFlowSlice';
+import { alertsSlice } from './alertsSlice';
+import { claimDraftsSlice } from './claimDraftsSlice';
+import { connectionSlice } from './connectionSlice';
+import { favouritesSlice } from './favouritesSlice';
+import { searchSlice } from './searchSlice';
+import { transportSlice } from './transportSlice';
+import { startAlertListeners } from './alertListeners';
+import { startBidListeners } from './bidListeners';
+import { startLanguageListeners } from './languageListeners';
 import { lotsSlice } from './lotsSlice';
 import { startSessionListeners } from './sessionListeners';
 import { sessionSlice, userDataCleared } from './sessionSlice';
@@ -15,7 +24,19 @@ export interface StoreDependencies {
   httpClient: AxiosInstance;
 }
 
-const combinedReducer = combineSlices(api, bidFlowSlice, lotsSlice, sessionSlice, toastSlice);
+const combinedReducer = combineSlices(
+  api,
+  bidFlowSlice,
+  alertsSlice,
+  claimDraftsSlice,
+  connectionSlice,
+  favouritesSlice,
+  searchSlice,
+  transportSlice,
+  lotsSlice,
+  sessionSlice,
+  toastSlice,
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
@@ -29,6 +50,9 @@ export function createStore(services: Services) {
   const listenerMiddleware = createListenerMiddleware({ extra: dependencies });
   const startListening = listenerMiddleware.startListening as StartListening;
   startSessionListeners(startListening);
+  startAlertListeners(startListening);
+  startBidListeners(startListening);
+  startLanguageListeners(startListening);
 
   return configureStore({
     reducer: reduceRootState,

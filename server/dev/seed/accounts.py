@@ -79,6 +79,7 @@ async def seed_accounts(context: AppContext) -> SeedUsers:
                 preferred_countries=["DE", "NL", "BE", "FR"],
                 delivery_country="DE",
                 delivery_postcode="10115",
+                delivery_town="Berlin",
             )
         )
     return SeedUsers(by_role, await seed_rivals(context))

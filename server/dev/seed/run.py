@@ -5,7 +5,14 @@ from sqlalchemy import func, select
 from dev.mailer import PrintingMailer
 from dev.seed.acceptance import seed_acceptance_lots
 from dev.seed.accounts import seed_accounts
+from dev.seed.alerts import seed_alerts
+from dev.seed.bookings import seed_bookings
+from dev.seed.favourites import seed_favourites
+from dev.seed.past_sales import seed_past_sales
+from dev.seed.purchases import seed_purchases
+from dev.seed.saved_searches import seed_saved_searches
 from dev.seed.schedule import seed_closed_auctions, seed_open_auctions
+from dev.seed.tariffs import seed_tariffs
 from lotlane.auctions.models import Auction
 from lotlane.core.context import AppContext, create_context
 from lotlane.core.jobs import JOB_STATEMENT_TIMEOUT_SEC
@@ -28,6 +35,13 @@ async def seed_missing_data(context: AppContext) -> None:
     await seed_acceptance_lots(context, users)
     if auction_count == 0:
         await seed_closed_auctions(context, users)
+        await seed_past_sales(context, users)
+        await seed_tariffs(context, users)
+        await seed_bookings(context, users)
+        await seed_purchases(context, users)
+        await seed_favourites(context, users)
+        await seed_saved_searches(context, users)
+        await seed_alerts(context, users)
 
 
 async def seed_database(settings: Settings) -> None:

@@ -53,6 +53,7 @@ class User(Base):
     notify_closing: Mapped[bool] = mapped_column(server_default=true())
     delivery_country: Mapped[str | None]
     delivery_postcode: Mapped[str | None]
+    delivery_town: Mapped[str | None]
 
 
 class UserSession(Base):

@@ -39,6 +39,7 @@ class UserResponse(Schema):
     notify_closing: bool
     delivery_country: str | None
     delivery_postcode: str | None
+    delivery_town: str | None
 
 
 class SessionResponse(Schema):

@@ -89,6 +89,7 @@ class LotState(Schema):
     bid_status: BidStatus
     company_bid_eur: int | None
     is_colleague_bid: bool
+    proxy_bid_eur: int | None = None
 
 
 def get_bid_status(lot: Lot, company_id: UUID | None) -> BidStatus:

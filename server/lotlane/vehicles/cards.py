@@ -12,6 +12,7 @@ from lotlane.accounts.authentication import Buyer
 from lotlane.auctions.lots import SELECT_LOTS, Lot, LotState, build_lot_state
 from lotlane.auctions.models import Auction, Fuel, Gearbox, VatRegime, Vehicle
 from lotlane.core.context import AppContext
+from lotlane.transport.schemas import TransportEstimate
 from lotlane.vehicles.models import Favourite
 
 
@@ -32,6 +33,8 @@ class VehicleCard(LotState):
     vat_regime: VatRegime
     photo_url: str | None
     is_favourite: bool
+    # Null while the user has no delivery address.
+    transport: TransportEstimate | None = None
 
 
 SELECT_CARDS = SELECT_LOTS.add_columns(

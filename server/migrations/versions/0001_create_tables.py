@@ -65,6 +65,7 @@ def upgrade() -> None:
         sa.Column("notify_closing", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column("delivery_country", sa.Text(), nullable=True),
         sa.Column("delivery_postcode", sa.Text(), nullable=True),
+        sa.Column("delivery_town", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),

@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '../../src/services/photoPicker/types';
+
+export class FakePhotoPicker implements PhotoPicker {}

@@ -1,0 +1,3 @@
+import type { PushService } from '../../src/services/push/types';
+
+export class FakePushService implements PushService {}

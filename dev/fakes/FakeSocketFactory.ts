@@ -1,0 +1,3 @@
+import type { SocketFactory } from '../../src/services/sockets/types';
+
+export class FakeSocketFactory implements SocketFactory {}

@@ -1,0 +1,6 @@
+from dev.seed.accounts import SeedUsers
+from lotlane.core.context import AppContext
+
+
+async def seed_tariffs(context: AppContext, users: SeedUsers) -> None:
+    pass

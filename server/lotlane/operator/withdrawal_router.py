@@ -1,0 +1,3 @@
+from lotlane.operator.authentication import create_operator_router
+
+router = create_operator_router()

@@ -1,0 +1,3 @@
+from lotlane.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,5 @@
+from lotlane.core.schemas import Schema
+
+
+class TransportEstimate(Schema):
+    price_eur: int | None

@@ -1,0 +1,3 @@
+export function OutbidBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeliveryAddressSheet(_: { isOpen: boolean; onClose: () => void }) {
+  return null;
+}

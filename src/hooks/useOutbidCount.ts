@@ -1,0 +1,3 @@
+export function useOutbidCount(): number {
+  return 0;
+}

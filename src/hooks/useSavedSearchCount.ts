@@ -1,0 +1,3 @@
+export function useSavedSearchCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useSendFeedback(): () => Promise<void> {
+  return async () => undefined;
+}

@@ -1,0 +1,3 @@
+export function AuctionDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AuctionsScreen() {
+  return null;
+}

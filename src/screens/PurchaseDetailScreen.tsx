@@ -1,0 +1,3 @@
+export function PurchaseDetailScreen() {
+  return null;
+}

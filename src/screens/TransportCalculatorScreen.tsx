@@ -1,0 +1,3 @@
+export function TransportCalculatorScreen() {
+  return null;
+}

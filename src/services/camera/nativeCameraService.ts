@@ -1,0 +1,5 @@
+import type { CameraService } from './types';
+
+export function createNativeCameraService(): CameraService {
+  return {};
+}

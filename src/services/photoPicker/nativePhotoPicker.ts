@@ -1,0 +1,5 @@
+import type { PhotoPicker } from './types';
+
+export function createNativePhotoPicker(): PhotoPicker {
+  return {};
+}

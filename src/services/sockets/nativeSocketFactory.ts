@@ -1,0 +1,5 @@
+import type { SocketFactory } from './types';
+
+export function createNativeSocketFactory(): SocketFactory {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from './store';
+
+export function startAlertListeners(_: StartListening): void {}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const claimDraftsSlice = createSlice({ name: 'claimDrafts', initialState: {}, reducers: {} });

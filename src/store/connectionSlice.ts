@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({ name: 'connection', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import type { StartListening } from './store';
+
+export function startLanguageListeners(_: StartListening): void {}
