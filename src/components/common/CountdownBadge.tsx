@@ -60,11 +60,11 @@ export function CountdownBadge({ targetTime, isStart, extensionSec = 0, calmTone
   return <Badge isNumeric icon={Timer} tone={seconds <= extensionSec ? 'danger' : 'warning'} label={time} />;
 }
 
-export function LotCountdownBadge({ lot }: { lot: LotState }) {
+export function LotCountdownBadge({ lot, calmTone }: { lot: LotState; calmTone?: Tone }) {
   const { t } = useTranslation();
   const phase = useLotPhase(lot);
   if (phase === 'ended') {
-    return <Badge icon={Clock} label={t('common.countdown.ended')} />;
+    return <Badge icon={Clock} tone={calmTone} label={t('common.countdown.ended')} />;
   }
   const isStart = phase === 'upcoming';
   return (
@@ -72,6 +72,7 @@ export function LotCountdownBadge({ lot }: { lot: LotState }) {
       targetTime={isStart ? lot.startsAt : lot.lotEndsAt}
       isStart={isStart}
       extensionSec={lot.extensionSec}
+      calmTone={calmTone}
     />
   );
 }
