@@ -1,7 +1,7 @@
 from pydantic import Field
 
 from lotlane.accounts.models import Locale
-from lotlane.core.schemas import CountryCode, Schema, ShortText
+from lotlane.core.schemas import CountryCode, OptionalText, Schema, ShortText
 
 MAX_PREFERENCE_COUNT = 100
 
@@ -17,4 +17,4 @@ class ProfileUpdate(Schema):
     notify_outbid: bool = True
     notify_closing: bool = True
     delivery_country: CountryCode | None = None
-    delivery_postcode: ShortText | None = None
+    delivery_postcode: OptionalText | None = None

@@ -12,6 +12,9 @@ from lotlane.accounts.authentication import Buyer
 from lotlane.auctions.lots import SELECT_LOTS, Lot, LotState, build_lot_state
 from lotlane.auctions.models import Auction, Fuel, Gearbox, VatRegime, Vehicle
 from lotlane.core.context import AppContext
+from lotlane.transport.estimates import build_rates_column, estimate_transport, find_location
+from lotlane.transport.geography import get_geography
+from lotlane.transport.postcodes import Location
 from lotlane.transport.schemas import TransportEstimate
 from lotlane.vehicles.models import Favourite
 
@@ -58,15 +61,30 @@ SELECT_CARDS = SELECT_LOTS.add_columns(
 def select_vehicle_cards(buyer: Buyer) -> Select[*tuple[Any, ...]]:
     """Select the rows that `build_vehicle_cards` takes. Callers add their joins, filters and columns."""
     is_favourite = exists().where(Favourite.user_id == buyer.user_id, Favourite.vehicle_id == Vehicle.id)
-    return SELECT_CARDS.add_columns(is_favourite.correlate(Vehicle).label("is_favourite"))
+    statement = SELECT_CARDS.add_columns(is_favourite.correlate(Vehicle).label("is_favourite"))
+    if buyer.delivery_country is None:
+        return statement
+    return statement.add_columns(build_rates_column(buyer.delivery_country))
 
 
 async def build_vehicle_cards(
     context: AppContext, connection: AsyncConnection, buyer: Buyer, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[VehicleCard]:
+    geography = get_geography(context)
+    destination = None
+    if buyer.delivery_country and buyer.delivery_postcode:
+        destination = find_location(geography, buyer.delivery_country, buyer.delivery_postcode)
+
     cards = []
     for row in rows:
         columns = row._asdict()
+        pickup = find_location(geography, columns["location_country"], columns["location_postcode"])
+        if isinstance(pickup, Location):
+            columns["location_town"] = pickup.town
+        if destination:
+            columns["transport"] = estimate_transport(
+                geography, pickup, destination, columns["transport_rates"]
+            )
         lot_state = build_lot_state(Lot.model_validate(columns), buyer.company_id, buyer.user_id)
         cards.append(VehicleCard.model_validate(columns | vars(lot_state)))
     return cards

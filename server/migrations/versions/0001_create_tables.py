@@ -45,6 +45,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
+        "transport_tariffs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Text(), nullable=False),
+        sa.Column("from_country", sa.Text(), nullable=False),
+        sa.Column("to_country", sa.Text(), nullable=False),
+        sa.Column("base_eur", sa.Integer(), nullable=False),
+        sa.Column("per_km_eur", sa.Numeric(), nullable=False),
+        sa.Column("express_factor", sa.Numeric(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("valid_from", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transport_tariffs")),
+    )
+    op.create_index(
+        "ix_transport_tariffs_by_route",
+        "transport_tariffs",
+        ["to_country", "from_country", "valid_from", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -315,6 +335,31 @@ def upgrade() -> None:
         op.f("ix_purchases_company_id_won_at_id"), "purchases", ["company_id", "won_at", "id"], unique=False
     )
     op.create_table(
+        "transport_quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("dest_country", sa.Text(), nullable=False),
+        sa.Column("dest_postcode", sa.Text(), nullable=False),
+        sa.Column("dest_town", sa.Text(), nullable=True),
+        sa.Column("distance_km", sa.Integer(), nullable=False),
+        sa.Column("has_ferry", sa.Boolean(), nullable=False),
+        sa.Column(
+            "service",
+            sa.Enum("standard", "express", name="transportservice", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("price_eur", sa.Integer(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("tariff_version", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_transport_quotes_user_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_transport_quotes_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transport_quotes")),
+    )
+    op.create_index(op.f("ix_transport_quotes_vehicle_id"), "transport_quotes", ["vehicle_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -323,11 +368,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "transport_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("booked_by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booked_by_user_id"], ["users.id"], name=op.f("fk_transport_orders_booked_by_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_transport_orders_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["quote_id"], ["transport_quotes.id"], name=op.f("fk_transport_orders_quote_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transport_orders")),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_transport_orders_purchase_id")),
+    )
+    op.create_index(
+        op.f("ix_transport_orders_booked_at_id"), "transport_orders", ["booked_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_transport_orders_quote_id"), "transport_orders", ["quote_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_transport_orders_quote_id"), table_name="transport_orders")
+    op.drop_index(op.f("ix_transport_orders_booked_at_id"), table_name="transport_orders")
+    op.drop_table("transport_orders")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_transport_quotes_vehicle_id"), table_name="transport_quotes")
+    op.drop_table("transport_quotes")
     op.drop_index(op.f("ix_purchases_company_id_won_at_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_favourites_vehicle_id"), table_name="favourites")
@@ -351,6 +429,8 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index("ix_transport_tariffs_by_route", table_name="transport_tariffs")
+    op.drop_table("transport_tariffs")
     op.drop_table("companies")
     op.drop_index(op.f("ix_auctions_ends_at"), table_name="auctions")
     op.drop_table("auctions")
