@@ -24,6 +24,13 @@ class BidStatus(StrEnum):
 class HighestBid(BaseModel):
     amount_eur: int
     user_id: UUID
+    # How often the company changed its proxy bid while it led.
+    proxy_change_count: int = 0
+
+
+class ProxyBid(BaseModel):
+    amount_eur: int
+    user_id: UUID
 
 
 class Lot(BaseModel):
@@ -43,6 +50,8 @@ class Lot(BaseModel):
     bid_count: int
     leading_company_id: UUID | None
     highest_bids: dict[UUID, HighestBid]
+    proxy_bid: ProxyBid | None = None
+    proxy_version: int = 0
 
     @property
     def minimum_bid_eur(self) -> int:
@@ -68,6 +77,8 @@ SELECT_LOTS = select(
     Vehicle.bid_count,
     Vehicle.leading_company_id,
     Vehicle.highest_bids,
+    Vehicle.proxy_bid,
+    Vehicle.proxy_version,
 ).join_from(Vehicle, Auction)
 
 
@@ -104,9 +115,11 @@ def get_bid_status(lot: Lot, company_id: UUID | None) -> BidStatus:
 def build_lot_state(lot: Lot, company_id: UUID | None, user_id: UUID | None) -> LotState:
     """With `company_id=None`, return the state that every company without a bid sees."""
     company_bid = lot.highest_bids.get(company_id) if company_id else None
+    bid_status = get_bid_status(lot, company_id)
     return LotState(
         id=lot.id,
-        version=lot.version,
+        # A changed proxy bid raises the version for its company only, so that rivals cannot detect it.
+        version=lot.version + (company_bid.proxy_change_count if company_bid else 0),
         status=lot.status,
         starts_at=lot.starts_at,
         lot_ends_at=lot.lot_ends_at,
@@ -117,7 +130,8 @@ def build_lot_state(lot: Lot, company_id: UUID | None, user_id: UUID | None) -> 
         bid_count=lot.bid_count,
         minimum_bid_eur=lot.minimum_bid_eur,
         bid_limit_eur=lot.bid_limit_eur,
-        bid_status=get_bid_status(lot, company_id),
+        bid_status=bid_status,
         company_bid_eur=company_bid.amount_eur if company_bid else None,
         is_colleague_bid=company_bid is not None and company_bid.user_id != user_id,
+        proxy_bid_eur=lot.proxy_bid.amount_eur if lot.proxy_bid and bid_status == BidStatus.LEADING else None,
     )

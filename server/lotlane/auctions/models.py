@@ -103,3 +103,7 @@ class Vehicle(Base):
     leading_company_id: Mapped[UUID | None]
     # `HighestBid` by company id, so that this row alone gives every company's status.
     highest_bids: Mapped[dict[str, Any]] = mapped_column(JSONB, server_default="{}")
+    # The leading company's `ProxyBid`. Any other company's is below the minimum bid, so it is not kept.
+    proxy_bid: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # Counts the changes of `proxy_bid` that make no bid, and so leave `version` as it is.
+    proxy_version: Mapped[int] = mapped_column(server_default="0")

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from lotlane.alerts.models import Alert, AlertType
 from lotlane.auctions.lots import SELECT_LOTS, Lot
 from lotlane.auctions.models import LotStatus, Vehicle
-from lotlane.bidding.models import Bid, BidState
+from lotlane.bidding.models import OPEN_STATES, Bid, BidState, has_state
 from lotlane.core.context import AppContext
 from lotlane.purchases.models import Purchase
 from lotlane.realtime.publishing import publish_lots
@@ -51,12 +51,15 @@ async def close_lots(connection: AsyncConnection, vehicle_ids: Sequence[UUID]) -
     )
     await connection.execute(
         update(Bid)
-        .where(Bid.vehicle_id.in_(vehicle_ids), Bid.state != BidState.REJECTED)
-        .values(state=case((Bid.state == BidState.LEADING, BidState.WON.value), else_=BidState.LOST.value))
+        .where(Bid.vehicle_id.in_(vehicle_ids), Bid.vehicle_id == Vehicle.id, has_state(Bid, OPEN_STATES))
+        .values(
+            state=case((Bid.state == BidState.LEADING, BidState.WON.value), else_=BidState.LOST.value),
+            lot_ended_at=Vehicle.lot_ends_at,
+        )
     )
 
     winning_bids = (
-        select().join_from(Bid, Vehicle).where(Vehicle.id.in_(vehicle_ids), Bid.state == BidState.WON)
+        select().join_from(Bid, Vehicle).where(Vehicle.id.in_(vehicle_ids), has_state(Bid, [BidState.WON]))
     )
     await connection.execute(
         insert(Purchase).from_select(

@@ -18,6 +18,15 @@ class BidRequest(Schema):
     expires_at: Timestamp | None = None
 
 
+class ProxyBidRequest(Schema):
+    amount_eur: AmountEur
+    expires_at: Timestamp | None = None
+
+
+class ProxyBidCancellation(Schema):
+    expires_at: Timestamp | None = None
+
+
 class BidRecord(Schema):
     id: UUID
     vehicle_id: UUID
@@ -28,10 +37,15 @@ class BidRecord(Schema):
     expires_at: datetime | None
     state: BidState
     reject_reason: ErrorCode | None = None
+    is_automatic: bool = False
 
 
 class BidResponse(Schema):
     bid: BidRecord
+    vehicle: LotState
+
+
+class ProxyBidResponse(Schema):
     vehicle: LotState
 
 

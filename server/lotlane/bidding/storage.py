@@ -1,57 +1,81 @@
-"""The one read and the one write of a bid.
+"""The one read and the one write of manual and automatic bids.
 
 The read takes no lock. The write is a single statement that locks the lot and applies only if it still
-has the version that was read. Otherwise it changes nothing, and the caller decides again from a new read.
+has the versions that were read. Otherwise it changes nothing, and the caller decides again from a new read.
 """
 
+import asyncio
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from pydantic_core import to_json
-from sqlalchemy import bindparam, exists, func, text, true
+from sqlalchemy import bindparam, case, exists, func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.orm import aliased
 
 from lotlane.accounts.authentication import SELECT_BUYER, Buyer, authorize_buyer
+from lotlane.accounts.models import Company, CompanyStatus
 from lotlane.auctions.lots import SELECT_LOTS, Lot
 from lotlane.auctions.models import Vehicle
 from lotlane.bidding.models import Bid
-from lotlane.bidding.schemas import BidRecord
+from lotlane.bidding.proxy_rules import Decision, ProxyBidder
+from lotlane.bidding.rules import find_outbid_user_ids
 from lotlane.core.errors import NotFoundError
 
+# A decision that waited longer for the row lock is made again, so that its clock reading is current.
+MAX_DECISION_AGE = timedelta(seconds=1)
+
 _lot = SELECT_LOTS.where(Vehicle.id == bindparam("vehicle_id")).subquery()
+_leader = aliased(Company)
+_leader_status = select(_leader.status).where(_leader.id == _lot.c.leading_company_id).scalar_subquery()
 SELECT_SNAPSHOT = SELECT_BUYER.outerjoin(_lot, true()).add_columns(
     _lot,
     func.clock_timestamp().label("now"),
     exists().where(Bid.id == bindparam("bid_id")).label("is_bid_stored"),
+    case((_lot.c.proxy_bid.is_not(None), _leader_status)).label("proxy_company_status"),
 )
 
 # `locked_lot` is materialized so that `clock_timestamp()` is read after any wait for the lock.
-WRITE_BIDS = text("""
+WRITE_DECISION = text("""
     WITH locked_lot AS MATERIALIZED (
-        SELECT id FROM vehicles WHERE id = :vehicle_id AND version = :expected_version FOR NO KEY UPDATE
+        SELECT id FROM vehicles
+        WHERE id = :vehicle_id AND version = :expected_version AND proxy_version = :expected_proxy_version
+        FOR NO KEY UPDATE
     ), updated_lot AS (
         UPDATE vehicles
         SET version = :version, current_bid_eur = :current_bid_eur, bid_count = :bid_count,
             leading_company_id = :leading_company_id, highest_bids = CAST(:highest_bids AS jsonb),
-            lot_ends_at = :lot_ends_at
+            lot_ends_at = :lot_ends_at, proxy_bid = CAST(:proxy_bid AS jsonb), proxy_version = :proxy_version
         WHERE id = (SELECT id FROM locked_lot WHERE clock_timestamp() < :deadline)
-        RETURNING id, make || ' ' || model AS title
-    ), previous_leader AS (
+        RETURNING id, make || ' ' || model AS title, current_bid_eur, highest_bids
+    ), previous_leading_bid AS (
         UPDATE bids SET state = 'outbid'
         WHERE vehicle_id = (SELECT id FROM updated_lot) AND state IN ('leading', 'won')
-        RETURNING user_id, amount_eur
-    ), outbid_alert AS (
+          AND amount_eur < :current_bid_eur
+        RETURNING company_id
+    ), outbid_alerts AS (
         INSERT INTO alerts (user_id, type, target_id, title, parameters)
-        SELECT user_id, 'outbid', updated_lot.id, title,
-               jsonb_build_object('amountEur', :current_bid_eur, 'ownAmountEur', amount_eur)
-        FROM previous_leader, updated_lot
+        SELECT CAST(user_id AS uuid), 'outbid', updated_lot.id, title, jsonb_build_object(
+            'amountEur', current_bid_eur,
+            'ownAmountEur', highest_bids -> CAST(company_id AS text) -> 'amount_eur'
+        )
+        FROM previous_leading_bid, updated_lot,
+             jsonb_array_elements_text(CAST(:outbid_user_ids AS jsonb)) AS user_id
     ), new_bids AS (
         INSERT INTO bids
         SELECT bid.* FROM jsonb_populate_recordset(NULL::bids, CAST(:bids AS jsonb)) AS bid, updated_lot
     )
     SELECT EXISTS (SELECT FROM updated_lot)
 """)
+
+_lot_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
+
+def get_lot_lock(vehicle_id: UUID) -> asyncio.Lock:
+    """Queues one process's bids per lot, so that a busy lot occupies one connection. PostgreSQL decides."""
+    return _lot_locks.setdefault(vehicle_id, asyncio.Lock())
 
 
 @dataclass(frozen=True)
@@ -60,33 +84,45 @@ class Snapshot:
     lot: Lot
     now: datetime
     is_bid_stored: bool
+    # None unless the leading company has a proxy bid and is active.
+    proxy_leader: ProxyBidder | None
 
 
 async def read_snapshot(
-    connection: AsyncConnection, session_id: UUID, vehicle_id: UUID, bid_id: UUID
+    connection: AsyncConnection, session_id: UUID, vehicle_id: UUID, bid_id: UUID | None = None
 ) -> Snapshot:
     parameters = {"session_id": session_id, "vehicle_id": vehicle_id, "bid_id": bid_id}
     row = (await connection.execute(SELECT_SNAPSHOT, parameters)).first()
     buyer = authorize_buyer(row)
     if row is None or row.id is None:
         raise NotFoundError("Vehicle", vehicle_id)
-    return Snapshot(buyer, Lot.model_validate(row._asdict()), row.now, row.is_bid_stored)
+    lot = Lot.model_validate(row._asdict())
+    proxy_leader = None
+    if lot.proxy_bid and row.proxy_company_status == CompanyStatus.ACTIVE:
+        proxy_leader = ProxyBidder(row.leading_company_id, lot.proxy_bid.user_id, lot.proxy_bid.amount_eur)
+    return Snapshot(buyer, lot, row.now, row.is_bid_stored, proxy_leader)
 
 
-async def write_bids(
-    connection: AsyncConnection, expected_version: int, lot: Lot, bids: list[BidRecord], deadline: datetime
+async def write_decision(
+    connection: AsyncConnection, snapshot: Snapshot, decision: Decision, expires_at: datetime | None
 ) -> bool:
-    """Store `lot` and `bids`. Return False if the lot changed since the read or `deadline` has passed."""
+    """Return False, and store nothing, if the lot changed since `snapshot` or a time limit has passed."""
+    previous_lot, lot = snapshot.lot, decision.lot
+    deadline = min(previous_lot.lot_ends_at, snapshot.now + MAX_DECISION_AGE)
     parameters = {
         "vehicle_id": lot.id,
-        "expected_version": expected_version,
-        "deadline": deadline,
+        "expected_version": previous_lot.version,
+        "expected_proxy_version": previous_lot.proxy_version,
+        "deadline": min(deadline, expires_at or deadline),
         "version": lot.version,
         "current_bid_eur": lot.current_bid_eur,
         "bid_count": lot.bid_count,
         "leading_company_id": lot.leading_company_id,
         "highest_bids": to_json(lot.highest_bids).decode(),
         "lot_ends_at": lot.lot_ends_at,
-        "bids": to_json(bids, by_alias=False).decode(),
+        "proxy_bid": lot.proxy_bid.model_dump_json() if lot.proxy_bid else None,
+        "proxy_version": lot.proxy_version,
+        "outbid_user_ids": to_json(find_outbid_user_ids(previous_lot, decision.bids)).decode(),
+        "bids": to_json(decision.bids, by_alias=False).decode(),
     }
-    return bool(await connection.scalar(WRITE_BIDS, parameters))
+    return bool(await connection.scalar(WRITE_DECISION, parameters))

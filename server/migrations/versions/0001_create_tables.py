@@ -152,6 +152,8 @@ def upgrade() -> None:
         sa.Column(
             "highest_bids", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
         ),
+        sa.Column("proxy_bid", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("proxy_version", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint(
             "(current_bid_eur IS NULL) = (leading_company_id IS NULL)",
             name=op.f("ck_vehicles_bid_has_leader"),
@@ -261,6 +263,8 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("is_automatic", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("lot_ended_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("vehicle_id"), "="),
             where=sa.text("state IN ('leading', 'won')"),
@@ -277,11 +281,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bids")),
     )
     op.create_index(
-        op.f("ix_bids_company_id_user_id"),
+        op.f("ix_bids_company_id_state"),
         "bids",
-        ["company_id", "user_id"],
+        ["company_id", "state"],
         unique=False,
+        postgresql_include=["user_id", "vehicle_id"],
         postgresql_where=sa.text("state <> 'rejected'"),
+    )
+    op.create_index(
+        "ix_bids_ended_by_company",
+        "bids",
+        ["company_id", sa.literal_column("COALESCE(lot_ended_at, placed_at)"), "vehicle_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('won', 'lost')"),
     )
     op.create_index(
         op.f("ix_bids_vehicle_id_amount_eur"),
@@ -416,7 +428,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("state <> 'rejected'"),
     )
     op.drop_index(
-        op.f("ix_bids_company_id_user_id"), table_name="bids", postgresql_where=sa.text("state <> 'rejected'")
+        "ix_bids_ended_by_company", table_name="bids", postgresql_where=sa.text("state IN ('won', 'lost')")
+    )
+    op.drop_index(
+        op.f("ix_bids_company_id_state"),
+        table_name="bids",
+        postgresql_include=["user_id", "vehicle_id"],
+        postgresql_where=sa.text("state <> 'rejected'"),
     )
     op.drop_table("bids")
     op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
