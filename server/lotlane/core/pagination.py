@@ -16,8 +16,10 @@ from lotlane.core.errors import InvalidFieldsError
 from lotlane.core.schemas import Schema
 
 ItemT = TypeVar("ItemT")
+Rows = Sequence[Row[*tuple[Any, ...]]]
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+MAX_CURSOR_LENGTH = 500
 CHECKSUM_LENGTH = 4
 
 
@@ -33,7 +35,7 @@ class PageRequest:
 
 
 async def get_page_request(
-    cursor: Annotated[str | None, Query(max_length=500)] = None,
+    cursor: Annotated[str | None, Query(max_length=MAX_CURSOR_LENGTH)] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> PageRequest:
     return PageRequest(cursor, limit)
@@ -75,10 +77,10 @@ def decode_cursor(order: SortOrder, cursor: str, value_types: Sequence[type]) ->
         raise InvalidFieldsError({"cursor": f"not a cursor of the sort order {order.name}"}) from None
 
 
-async def fetch_page(
-    connection: AsyncConnection, statement: Select[*tuple[Any, ...]], order: SortOrder, page: PageRequest
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of the rows of `statement`, and the cursor of the next page."""
+def build_page_statement(
+    statement: Select[*tuple[Any, ...]], order: SortOrder, page: PageRequest
+) -> Select[*tuple[Any, ...]]:
+    """Limit `statement` to the page and one more row, and append the sort keys to its columns."""
     keys: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(order.keys)]
     if page.cursor:
         values = decode_cursor(order, page.cursor, [key.type.python_type for key in keys])
@@ -87,8 +89,19 @@ async def fetch_page(
         statement = statement.where(row_key < position if order.is_descending else row_key > position)
 
     ordering = [key.desc() if order.is_descending else key.asc() for key in keys]
-    result = await connection.execute(statement.add_columns(*keys).order_by(*ordering).limit(page.limit + 1))
-    rows = result.all()
+    return statement.add_columns(*keys).order_by(*ordering).limit(page.limit + 1)
+
+
+def split_page(rows: Rows, order: SortOrder, page: PageRequest) -> tuple[Rows, str | None]:
+    """Return the page and the next cursor from the rows of `build_page_statement`."""
     if len(rows) <= page.limit:
         return rows, None
-    return rows[: page.limit], encode_cursor(order, rows[page.limit - 1][-len(keys) :])
+    return rows[: page.limit], encode_cursor(order, rows[page.limit - 1][-len(order.keys) :])
+
+
+async def fetch_page(
+    connection: AsyncConnection, statement: Select[*tuple[Any, ...]], order: SortOrder, page: PageRequest
+) -> tuple[Rows, str | None]:
+    """Return one page of the rows of `statement`, and the cursor of the next page."""
+    result = await connection.execute(build_page_statement(statement, order, page))
+    return split_page(result.all(), order, page)

@@ -1,31 +1,42 @@
-from sqlalchemy import func
+from sqlalchemy import FromClause, select
 
 from lotlane.accounts.authentication import Buyer
-from lotlane.auctions.models import LotStatus, Vehicle
+from lotlane.auctions.models import Vehicle
 from lotlane.core.context import AppContext
-from lotlane.core.pagination import Page, PageRequest, SortOrder, fetch_page
-from lotlane.search.schemas import VehicleSort
+from lotlane.core.pagination import Page, PageRequest, SortOrder, build_page_statement, split_page
+from lotlane.search.filters import build_condition, build_operands, get_searched_lots
+from lotlane.search.schemas import VehicleListQuery, VehicleSort
 from lotlane.vehicles.cards import VehicleCard, build_vehicle_cards, select_vehicle_cards
 
-PRICE_EUR = func.coalesce(Vehicle.current_bid_eur, Vehicle.start_price_eur)
-SORT_ORDERS = {
-    order.name: order
-    for order in (
-        SortOrder(VehicleSort.ENDING_SOONEST, [Vehicle.lot_ends_at, Vehicle.id]),
-        SortOrder(VehicleSort.PRICE_ASC, [PRICE_EUR, Vehicle.id]),
-        SortOrder(VehicleSort.PRICE_DESC, [PRICE_EUR, Vehicle.id], is_descending=True),
-        SortOrder(VehicleSort.MILEAGE_ASC, [Vehicle.mileage_km, Vehicle.id]),
-        SortOrder(VehicleSort.MILEAGE_DESC, [Vehicle.mileage_km, Vehicle.id], is_descending=True),
-    )
+SORT_COLUMN_NAMES = {
+    VehicleSort.ENDING_SOONEST: "lot_ends_at",
+    VehicleSort.PRICE_ASC: "price_eur",
+    VehicleSort.PRICE_DESC: "price_eur",
+    VehicleSort.MILEAGE_ASC: "mileage_km",
+    VehicleSort.MILEAGE_DESC: "mileage_km",
 }
+DESCENDING_SORTS = {VehicleSort.PRICE_DESC, VehicleSort.MILEAGE_DESC}
 
 
-async def list_vehicles(
-    context: AppContext, buyer: Buyer, sort: VehicleSort, page: PageRequest
-) -> Page[VehicleCard]:
-    statement = select_vehicle_cards(buyer).where(Vehicle.status == LotStatus.OPEN)
+def build_sort_order(lots: FromClause, sort: VehicleSort) -> SortOrder:
+    return SortOrder(sort, [lots.c[SORT_COLUMN_NAMES[sort]], lots.c.id], sort in DESCENDING_SORTS)
+
+
+async def list_vehicles(context: AppContext, buyer: Buyer, query: VehicleListQuery) -> Page[VehicleCard]:
+    lots = get_searched_lots(query)
+    order = build_sort_order(lots, query.sort)
+    page = PageRequest(query.cursor, query.limit)
+
+    # The page is cut from the narrow table first, so that only its rows are joined to `vehicles`.
+    matches = select().select_from(lots).where(build_condition(lots, build_operands(query)))
+    sort_key, vehicle_id = build_page_statement(matches, order, page).subquery().c
+    statement = (
+        select_vehicle_cards(buyer)
+        .add_columns(sort_key, vehicle_id)
+        .where(Vehicle.id == vehicle_id)
+        .order_by(*(key.desc() if order.is_descending else key for key in (sort_key, vehicle_id)))
+    )
     async with context.database.connect() as connection:
-        rows, next_cursor = await fetch_page(connection, statement, SORT_ORDERS[sort], page)
-        return Page(
-            items=await build_vehicle_cards(context, connection, buyer, rows), next_cursor=next_cursor
-        )
+        rows, next_cursor = split_page((await connection.execute(statement)).all(), order, page)
+        cards = await build_vehicle_cards(context, connection, buyer, rows)
+    return Page(items=cards, next_cursor=next_cursor)

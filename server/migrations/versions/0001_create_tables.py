@@ -303,6 +303,32 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'rejected'"),
     )
     op.create_table(
+        "closed_lots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auction_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lot_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_eur", sa.Integer(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=False),
+        sa.Column("first_registration", sa.Date(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("fuel", sa.Text(), nullable=False),
+        sa.Column("gearbox", sa.Text(), nullable=False),
+        sa.Column("body_type", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("vat_regime", sa.Text(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("make_key", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("model_key", sa.Text(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["vehicles.id"], name=op.f("fk_closed_lots_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_closed_lots")),
+    )
+    op.create_index(op.f("ix_closed_lots_auction_id"), "closed_lots", ["auction_id"], unique=False)
+    op.create_index(op.f("ix_closed_lots_lot_ends_at_id"), "closed_lots", ["lot_ends_at", "id"], unique=False)
+    op.create_table(
         "favourites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -312,6 +338,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "vehicle_id", name=op.f("pk_favourites")),
     )
     op.create_index(op.f("ix_favourites_vehicle_id"), "favourites", ["vehicle_id"], unique=False)
+    op.create_table(
+        "open_lots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auction_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lot_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_eur", sa.Integer(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=False),
+        sa.Column("first_registration", sa.Date(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("fuel", sa.Text(), nullable=False),
+        sa.Column("gearbox", sa.Text(), nullable=False),
+        sa.Column("body_type", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("vat_regime", sa.Text(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("make_key", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("model_key", sa.Text(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["vehicles.id"], name=op.f("fk_open_lots_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_open_lots")),
+    )
+    op.create_index(op.f("ix_open_lots_auction_id"), "open_lots", ["auction_id"], unique=False)
+    op.create_index(op.f("ix_open_lots_lot_ends_at_id"), "open_lots", ["lot_ends_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_open_lots_make_key_model_key"), "open_lots", ["make_key", "model_key"], unique=False
+    )
+    op.create_index(op.f("ix_open_lots_mileage_km_id"), "open_lots", ["mileage_km", "id"], unique=False)
+    op.create_index(
+        op.f("ix_open_lots_search_vector"),
+        "open_lots",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_table(
         "purchases",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -372,6 +435,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transport_quotes_vehicle_id"), "transport_quotes", ["vehicle_id"], unique=False)
     op.create_table(
+        "unmatched_lots",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("publication_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_unmatched_lots_vehicle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_unmatched_lots")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -416,12 +488,22 @@ def downgrade() -> None:
     op.drop_table("transport_orders")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("unmatched_lots")
     op.drop_index(op.f("ix_transport_quotes_vehicle_id"), table_name="transport_quotes")
     op.drop_table("transport_quotes")
     op.drop_index(op.f("ix_purchases_company_id_won_at_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index(op.f("ix_open_lots_search_vector"), table_name="open_lots", postgresql_using="gin")
+    op.drop_index(op.f("ix_open_lots_mileage_km_id"), table_name="open_lots")
+    op.drop_index(op.f("ix_open_lots_make_key_model_key"), table_name="open_lots")
+    op.drop_index(op.f("ix_open_lots_lot_ends_at_id"), table_name="open_lots")
+    op.drop_index(op.f("ix_open_lots_auction_id"), table_name="open_lots")
+    op.drop_table("open_lots")
     op.drop_index(op.f("ix_favourites_vehicle_id"), table_name="favourites")
     op.drop_table("favourites")
+    op.drop_index(op.f("ix_closed_lots_lot_ends_at_id"), table_name="closed_lots")
+    op.drop_index(op.f("ix_closed_lots_auction_id"), table_name="closed_lots")
+    op.drop_table("closed_lots")
     op.drop_index(
         op.f("ix_bids_vehicle_id_amount_eur"),
         table_name="bids",

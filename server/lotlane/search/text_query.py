@@ -1,0 +1,90 @@
+"""Translates typed text into a PostgreSQL `tsquery` and a range of registration years.
+
+The weights of `search_vector` are A (make), B (model), C (variant) and D (fuel, gearbox, body type).
+Only ASCII letters and digits of the text reach the `tsquery`, so no character of it acts as an operator.
+"""
+
+import re
+from dataclasses import dataclass
+
+from lotlane.core.text import normalize_text
+from lotlane.search.synonyms import STOP_WORDS, TERM_BY_SYNONYM
+
+MAX_WORD_COUNT = 12
+YEAR_PATTERN = re.compile(r"19[5-9]\d|20[0-4]\d")
+SERIES_PATTERN = re.compile(r"\b(\d)er\b")
+# The Mercedes CLA is not an abbreviation of "Class".
+WHOLE_WORDS = {"cla"}
+# `search_vector` holds no punctuation, so this matches no lot.
+EMPTY_RESULT_QUERY = "'-'"
+
+
+@dataclass(frozen=True)
+class TextQuery:
+    tsquery: str | None = None
+    first_year: int | None = None
+    last_year: int | None = None
+
+
+def split_word(word: str) -> list[str]:
+    """Split at punctuation and between letters and digits: `id3` and `id 3` both give `id`, `3`."""
+    return re.findall(r"[a-z]+|[0-9]+", word)
+
+
+def is_year(part: str, normalized_text: str) -> bool:
+    is_model_name = part == "2008" and "peugeot" in normalized_text
+    return YEAR_PATTERN.fullmatch(part) is not None and not is_model_name
+
+
+def build_word_query(word: str, is_complete: bool) -> str:
+    """Match `word` exactly, as the start of a name, or as a synonym."""
+    parts = split_word(word)
+    alternatives = [" <-> ".join(parts)]
+    if not is_complete and word not in WHOLE_WORDS:
+        # A number is a prefix only of a model, so that `20` finds the 208 but not every 200 hp variant.
+        weights = "B" if parts[-1].isdigit() else "ABC"
+        alternatives.append(f"{alternatives[0]}:*{weights}")
+    if len(parts) > 1:
+        # `c220` is the model C with the variant 220, and `s-max` may be stored as `Smax`.
+        alternatives.append(f"{parts[0]}:B & {' <-> '.join(parts[1:])}:C")
+        alternatives.append("".join(parts))
+    if all(part in TERM_BY_SYNONYM or part in STOP_WORDS for part in parts[1:]):
+        terms = [TERM_BY_SYNONYM.get(part, part) for part in parts if part not in STOP_WORDS]
+        alternatives.append(" & ".join(terms or parts))
+    return f"({' | '.join(dict.fromkeys(alternatives))})"
+
+
+def build_character_query(character: str, previous_word: str | None) -> str:
+    """After a make, one character names the model (`bmw 3`). Elsewhere it may be a variant (`golf r`)."""
+    in_model = f"{character}:*B" if character.isdigit() else f"{character}:B"
+    if previous_word is None:
+        return in_model
+    previous_part = split_word(previous_word)[0]
+    return f"({in_model} | {character}:C & !{TERM_BY_SYNONYM.get(previous_part, previous_part)}:*A)"
+
+
+def parse_text_query(text: str) -> TextQuery:
+    if not text.strip():
+        return TextQuery()
+    normalized_text = normalize_text(text)
+    if not normalized_text:
+        return TextQuery(EMPTY_RESULT_QUERY)
+
+    years: list[int] = []
+    word_queries = []
+    previous_word = None
+    for typed_word in text.replace(",", " ").split()[:MAX_WORD_COUNT]:
+        word = SERIES_PATTERN.sub(r"\1", normalize_text(typed_word))
+        if not word or (word in STOP_WORDS and word != normalized_text):
+            continue
+        if all(is_year(part, normalized_text) for part in word.split()):
+            years += map(int, word.split())
+            continue
+        if len(word) == 1:
+            word_queries.append(build_character_query(word, previous_word))
+        else:
+            word_queries.append(build_word_query(word, is_complete=not typed_word[-1].isalnum()))
+        previous_word = word
+
+    tsquery = " & ".join(word_queries) or (None if years else EMPTY_RESULT_QUERY)
+    return TextQuery(tsquery, min(years, default=None), max(years, default=None))
