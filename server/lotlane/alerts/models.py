@@ -7,7 +7,8 @@ from sqlalchemy import ForeignKey, Index, false, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lotlane.accounts.models import User
+from lotlane.accounts.models import User, UserSession
+from lotlane.auctions.models import Auction
 from lotlane.core.database import Base
 
 
@@ -26,8 +27,20 @@ class Alert(Base):
 
     __tablename__ = "alerts"
     __table_args__ = (
-        Index(None, "user_id", "created_at", "id"),
-        Index("ix_alerts_not_pushed", "created_at", postgresql_where=text("pushed_at IS NULL")),
+        Index("ix_alerts_inbox", "user_id", text("(NOT read)"), "created_at", "id"),
+        Index(
+            "ix_alerts_not_pushed",
+            text("(type = 'new_auction')"),
+            "created_at",
+            postgresql_where=text("pushed_at IS NULL"),
+        ),
+        Index(
+            "ix_alerts_one_closing_soon",
+            "target_id",
+            "user_id",
+            unique=True,
+            postgresql_where=text("type = 'closing_soon'"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
@@ -41,3 +54,28 @@ class Alert(Base):
     read: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     pushed_at: Mapped[datetime | None]
+
+
+class AuctionAnnouncement(Base):
+    """Marks an auction whose `new_auction` alerts are stored."""
+
+    __tablename__ = "auction_announcements"
+
+    auction_id: Mapped[UUID] = mapped_column(ForeignKey(Auction.id), primary_key=True)
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class DeviceToken(Base):
+    """The push address of one session. Revoking the session deletes it."""
+
+    __tablename__ = "device_tokens"
+
+    session_id: Mapped[UUID] = mapped_column(ForeignKey(UserSession.id, ondelete="CASCADE"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    token: Mapped[str] = mapped_column(index=True)
+    platform: Mapped[DevicePlatform]
+    updated_at: Mapped[datetime] = mapped_column(server_default=func.now())

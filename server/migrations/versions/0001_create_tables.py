@@ -65,6 +65,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "auction_announcements",
+        sa.Column("auction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auction_id"], ["auctions.id"], name=op.f("fk_auction_announcements_auction_id")
+        ),
+        sa.PrimaryKeyConstraint("auction_id", name=op.f("pk_auction_announcements")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -199,14 +207,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
     )
     op.create_index(
+        "ix_alerts_inbox",
+        "alerts",
+        ["user_id", sa.literal_column("(NOT read)"), "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         "ix_alerts_not_pushed",
         "alerts",
-        ["created_at"],
+        [sa.literal_column("(type = 'new_auction')"), "created_at"],
         unique=False,
         postgresql_where=sa.text("pushed_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_alerts_user_id_created_at_id"), "alerts", ["user_id", "created_at", "id"], unique=False
+        "ix_alerts_one_closing_soon",
+        "alerts",
+        ["target_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("type = 'closing_soon'"),
     )
     op.create_table(
         "bids",
@@ -453,6 +471,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "device_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_device_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "transport_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
@@ -486,6 +523,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_transport_orders_quote_id"), table_name="transport_orders")
     op.drop_index(op.f("ix_transport_orders_booked_at_id"), table_name="transport_orders")
     op.drop_table("transport_orders")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("unmatched_lots")
@@ -519,8 +559,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("state <> 'rejected'"),
     )
     op.drop_table("bids")
-    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index(
+        "ix_alerts_one_closing_soon", table_name="alerts", postgresql_where=sa.text("type = 'closing_soon'")
+    )
     op.drop_index("ix_alerts_not_pushed", table_name="alerts", postgresql_where=sa.text("pushed_at IS NULL"))
+    op.drop_index("ix_alerts_inbox", table_name="alerts")
     op.drop_table("alerts")
     op.drop_index(
         "ix_vehicles_open_by_end", table_name="vehicles", postgresql_where=sa.text("status = 'open'")
@@ -529,6 +572,7 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("auction_announcements")
     op.drop_index("ix_transport_tariffs_by_route", table_name="transport_tariffs")
     op.drop_table("transport_tariffs")
     op.drop_table("companies")
