@@ -41,6 +41,7 @@ const commands = [
     `uvicorn --factory dev.api:create_development_app --host ${DEV_HOST} --port ${API_PORT} --log-level warning --ws-per-message-deflate false`,
   ),
   buildPythonCommand('worker', 'celery --quiet -A dev.worker worker --beat --concurrency 2'),
+  !options['no-rivals'] && buildPythonCommand('rivals', 'dev.rivals'),
   {
     name: 'preview',
     command: `metro serve --config dev/preview/metro.config.js --host ${DEV_HOST} --port ${PREVIEW_PORT}`,
