@@ -1,6 +1,6 @@
 """Generates a vehicle whose age, mileage, price, history and photos fit together."""
 
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, datetime, timedelta
 from random import Random
 from uuid import uuid4
 
@@ -77,7 +77,7 @@ def generate_vehicle(
     random: Random, model: CatalogueModel, site: Site, lot_ends_at: datetime
 ) -> VehicleInput:
     age_days = random.randint(700, 2000 if model.fuel == Fuel.ELECTRIC else 2900)
-    first_registration = datetime.now(UTC).date() - timedelta(days=age_days)
+    first_registration = lot_ends_at.date() - timedelta(days=age_days)
     annual_km = random.gauss(22_000 if model.fuel == Fuel.DIESEL else 14_000, 3000)
     mileage_km = round(max(annual_km, 5000) * age_days / 3650) * 10
     value_eur = model.new_price_eur * 0.78 * 0.91 ** (age_days / 365) * 0.975 ** (mileage_km / 10_000)

@@ -23,4 +23,6 @@ async def get_vehicle(context: AppContext, buyer: Buyer, vehicle_id: UUID) -> Ve
         if row is None:
             raise NotFoundError("Vehicle", vehicle_id)
         [card] = await build_vehicle_cards(context, connection, buyer, [row])
-    return VehicleDetail.model_validate(row._asdict() | vars(card))
+    vehicle = VehicleDetail.model_validate(row._asdict() | vars(card))
+    vehicle.maintenance_entries.sort(key=lambda entry: (entry.date, entry.mileage_km))
+    return vehicle

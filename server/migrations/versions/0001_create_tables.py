@@ -171,6 +171,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_vehicles_auction_id"), "vehicles", ["auction_id"], unique=False)
     op.create_index(
+        "ix_vehicles_comparable_sales",
+        "vehicles",
+        ["make_key", "model_key", "fuel", "lot_ends_at", "first_registration", "mileage_km"],
+        unique=False,
+        postgresql_where=sa.text("status = 'sold'"),
+    )
+    op.create_index(
         "ix_vehicles_open_by_end",
         "vehicles",
         ["lot_ends_at", "id"],
@@ -567,6 +574,9 @@ def downgrade() -> None:
     op.drop_table("alerts")
     op.drop_index(
         "ix_vehicles_open_by_end", table_name="vehicles", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(
+        "ix_vehicles_comparable_sales", table_name="vehicles", postgresql_where=sa.text("status = 'sold'")
     )
     op.drop_index(op.f("ix_vehicles_auction_id"), table_name="vehicles")
     op.drop_table("vehicles")

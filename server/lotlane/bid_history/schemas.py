@@ -1,0 +1,26 @@
+from datetime import datetime
+from enum import StrEnum
+
+from lotlane.core.pagination import Page
+from lotlane.core.schemas import Schema
+
+
+class BidderRelation(StrEnum):
+    SELF = "self"
+    COLLEAGUE = "colleague"
+    RIVAL = "rival"
+
+
+class BidHistoryEntry(Schema):
+    amount_eur: int
+    placed_at: datetime
+    bidder_relation: BidderRelation
+    # Counts the companies of this lot in the order of their first bid.
+    bidder_number: int
+    bidder_country: str
+    # Set only for a colleague's bid, and only for an administrator.
+    colleague_name: str | None
+
+
+class BidHistoryPage(Page[BidHistoryEntry]):
+    total_count: int
