@@ -1,3 +1,4 @@
+import { configure as configureNetInfo } from '@react-native-community/netinfo';
 import { useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +13,15 @@ import type { Services } from './src/services/types';
 import { createStore } from './src/store/store';
 
 export function App({ services }: { services: Services }) {
-  const [store] = useState(() => createStore(services));
+  const [store] = useState(() => {
+    // NetInfo's default is a Google host. Configuring removes its listeners, so it precedes the first render.
+    configureNetInfo({
+      reachabilityUrl: `${services.apiUrl}/health`,
+      reachabilityMethod: 'GET',
+      reachabilityTest: async response => response.ok,
+    });
+    return createStore(services);
+  });
   return (
     <ServicesContext value={services}>
       <Provider store={store}>

@@ -7,6 +7,9 @@ module.exports = api => {
   }
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: [['transform-inline-environment-variables', { include: INLINED_VARIABLES }], 'react-native-worklets/plugin'],
+    plugins: [
+      ['transform-inline-environment-variables', { include: INLINED_VARIABLES }],
+      'react-native-worklets/plugin',
+    ],
   };
 };

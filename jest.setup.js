@@ -18,6 +18,7 @@ let unexpectedMessages = [];
 
 beforeEach(() => {
   require('@react-native-async-storage/async-storage/jest').clearAllMockStorages();
+  require('./dev/testing/device').resetDevice();
   unexpectedMessages = [];
   for (const method of ['warn', 'error']) {
     jest.spyOn(console, method).mockImplementation((...parts) => {
@@ -30,5 +31,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  // A store's delayed work must not run during the next test.
+  jest.clearAllTimers();
   expect(unexpectedMessages).toEqual([]);
 });

@@ -2,12 +2,16 @@
 import { AccessibilityInfo, AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { createNativeSocketFactory } from '../../src/services/sockets/nativeSocketFactory';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 // A browser cannot detect a screen reader, and react-native-web always reports one.
 AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
-const services = createFakeServices({ apiUrl: `http://${window.location.hostname}:${window.apiPort}` });
+const services = {
+  ...createFakeServices({ apiUrl: `http://${window.location.hostname}:${window.apiPort}` }),
+  sockets: createNativeSocketFactory(),
+};
 // End-to-end tests control the fakes through this reference.
 window.services = services;
 

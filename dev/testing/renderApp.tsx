@@ -17,7 +17,9 @@ interface Options {
 }
 
 export function createFakeApi(): FakeApi {
-  return new FakeApi().on('get', '/health', () => ({ serverTime: new Date().toISOString() }));
+  return new FakeApi()
+    .on('get', '/health', () => ({ serverTime: new Date().toISOString() }))
+    .on('get', '/lots', () => ({ items: [] }));
 }
 
 export async function advanceTime(durationMs: number): Promise<void> {

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutbidBanner } from '../components/alert/OutbidBanner';
 import { BidSheet } from '../components/bidding/BidSheet';
+import { ConnectionManager } from '../components/connection/ConnectionManager';
+import { OfflineLayout } from '../components/connection/OfflineLayout';
 import { colors } from '../constants/theme';
 import { SignInScreen } from '../screens/SignInScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -29,8 +31,11 @@ export function SessionGate() {
     <>
       {userId && (
         <View key={userId} aria-hidden={!isSignedIn} style={StyleSheet.absoluteFill}>
+          {isSignedIn && <ConnectionManager />}
           <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
-            <RootNavigator />
+            <OfflineLayout>
+              <RootNavigator />
+            </OfflineLayout>
             <BidSheet />
             <OutbidBanner />
           </NavigationContainer>

@@ -1,6 +1,10 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { api, API_TAGS } from '../services/api/api';
+import type { UserEvent } from '../services/realtime/messages';
 
 /** A message that the server addressed to this user. */
-export const userEventReceived = createAction<{ type: string; payload: unknown }>(
-  'realtime/userEventReceived',
-);
+export const userEventReceived = createAction<UserEvent>('realtime/userEventReceived');
+
+export function refetchAllQueries(): UnknownAction {
+  return api.util.invalidateTags([...API_TAGS]);
+}

@@ -1,5 +1,5 @@
-import { api, API_TAGS } from '../services/api/api';
-import { synchronizeServerClock } from '../services/realtime/serverClock';
+import { api } from '../services/api/api';
+import { refetchAllQueries } from './realtimeActions';
 import { userDataCleared } from './sessionSlice';
 import type { StartListening } from './store';
 
@@ -9,20 +9,21 @@ export function startSessionListeners(startListening: StartListening): void {
     async effect(_, { dispatch, extra, getOriginalState, getState }) {
       const previous = getOriginalState().session;
       const { accessToken, user } = getState().session;
-      if (previous.user && previous.user.id !== user?.id) {
+      // Without a stored session, data on the phone has no known owner.
+      const isUserChanged = previous.user ? previous.user.id !== user?.id : !previous.isRestored && !user;
+      if (isUserChanged) {
+        extra.offlineCache.clear();
         dispatch(userDataCleared());
         dispatch(api.util.resetApiState());
       } else if (previous.user && accessToken && !previous.accessToken) {
-        dispatch(api.util.invalidateTags([...API_TAGS]));
+        dispatch(refetchAllQueries());
       }
 
+      // The user is stored without an expired token too, so that a change of user is noticed after a restart.
       const { tokenStorage } = extra.services;
-      if (accessToken) {
-        await Promise.allSettled([
-          tokenStorage.save(JSON.stringify({ accessToken, user })),
-          synchronizeServerClock(extra.httpClient),
-        ]);
-      } else if (previous.accessToken) {
+      if (user) {
+        await tokenStorage.save(JSON.stringify({ accessToken, user }));
+      } else if (previous.user) {
         await tokenStorage.clear();
       }
     },

@@ -29,6 +29,11 @@ export const sessionSlice = createSlice({
       ...payload,
       isRestored: true,
     }),
+    sessionRestored: (_, { payload }: PayloadAction<Pick<SessionState, 'accessToken' | 'user'>>) => ({
+      ...payload,
+      isRestored: true,
+      interruptionCode: payload.accessToken ? null : 'invalid_token',
+    }),
     sessionInterrupted(state, { payload: code }: PayloadAction<ApiError['code']>) {
       state.accessToken = null;
       state.interruptionCode = code;
@@ -49,5 +54,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionInterrupted, sessionEnded, userUpdated } = sessionSlice.actions;
+export const { sessionStarted, sessionRestored, sessionInterrupted, sessionEnded, userUpdated } =
+  sessionSlice.actions;
 export const { selectIsSignedIn, selectUser } = sessionSlice.selectors;

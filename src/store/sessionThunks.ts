@@ -1,13 +1,25 @@
+import * as z from 'zod/mini';
 import { authApi } from '../services/api/authApi';
-import type { SessionResponse } from '../services/api/schema';
-import { sessionEnded, sessionStarted } from './sessionSlice';
+import { convertToApiError, isServerDown } from '../services/api/errors';
+import { buildAuthorizationHeaders } from '../services/api/httpClient';
+import type { UserResponse } from '../services/api/schema';
+import { loadOfflineCache } from './queryPersistence';
+import { sessionEnded, sessionRestored, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
+
+const REVOCATION_RETRY_DELAY_MS = 30_000;
+
+const storedSessionSchema = z.object({
+  accessToken: z.nullable(z.string()),
+  user: z.custom<UserResponse>(user => z.object({ id: z.string() }).safeParse(user).success),
+});
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services }) => {
     try {
-      const stored = await services.tokenStorage.load();
-      dispatch(stored ? sessionStarted(JSON.parse(stored) as SessionResponse) : sessionEnded());
+      const session = storedSessionSchema.parse(JSON.parse((await services.tokenStorage.load()) ?? 'null'));
+      await dispatch(loadOfflineCache(session.user.id));
+      dispatch(sessionRestored(session));
     } catch {
       dispatch(sessionEnded());
     }
@@ -28,9 +40,26 @@ export function renewSession(): AppThunk<Promise<void>> {
   };
 }
 
-export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(authApi.endpoints.signOut.initiate());
+/** Ends the session at once, without waiting for the server. */
+export function signOut(): AppThunk {
+  return (dispatch, getState) => {
+    const { accessToken } = getState().session;
     dispatch(sessionEnded());
+    if (accessToken) {
+      dispatch(revokeToken(accessToken));
+    }
+  };
+}
+
+/** Retries for as long as the app runs and the server is down. */
+function revokeToken(accessToken: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { httpClient }) => {
+    try {
+      await httpClient.post('/auth/sign-out', undefined, { headers: buildAuthorizationHeaders(accessToken) });
+    } catch (error) {
+      if (isServerDown(convertToApiError(error).code)) {
+        setTimeout(() => dispatch(revokeToken(accessToken)), REVOCATION_RETRY_DELAY_MS);
+      }
+    }
   };
 }

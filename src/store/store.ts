@@ -3,6 +3,7 @@ import type { ThunkAction, TypedStartListening, UnknownAction } from '@reduxjs/t
 import type { AxiosInstance } from 'axios';
 import { api } from '../services/api/api';
 import { createHttpClient } from '../services/api/httpClient';
+import { OfflineCache } from '../services/offlineCache/OfflineCache';
 import type { Services } from '../services/types';
 import { bidFlowSlice } from './bidFlowSlice';
 import { alertsSlice } from './alertsSlice';
@@ -14,7 +15,9 @@ import { transportSlice } from './transportSlice';
 import { startAlertListeners } from './alertListeners';
 import { startBidListeners } from './bidListeners';
 import { startLanguageListeners } from './languageListeners';
+import { startLotListeners } from './lotListeners';
 import { lotsSlice } from './lotsSlice';
+import { createRestoreMiddleware, startPersistenceListeners } from './queryPersistence';
 import { startSessionListeners } from './sessionListeners';
 import { sessionSlice, userDataCleared } from './sessionSlice';
 import { toastSlice } from './toastSlice';
@@ -22,6 +25,7 @@ import { toastSlice } from './toastSlice';
 export interface StoreDependencies {
   services: Services;
   httpClient: AxiosInstance;
+  offlineCache: OfflineCache;
 }
 
 const combinedReducer = combineSlices(
@@ -41,15 +45,20 @@ const combinedReducer = combineSlices(
 export type RootState = ReturnType<typeof combinedReducer>;
 
 function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
-  const isCleared = state && userDataCleared.match(action);
-  return combinedReducer(isCleared ? { session: state.session, api: state.api } : state, action);
+  if (state && userDataCleared.match(action)) {
+    return combinedReducer({ api: state.api, session: state.session }, action);
+  }
+  return combinedReducer(state, action);
 }
 
 export function createStore(services: Services) {
-  const dependencies: StoreDependencies = { services, httpClient: createHttpClient(services) };
+  const offlineCache = new OfflineCache(services.deviceInfo.getAppVersion());
+  const dependencies: StoreDependencies = { services, httpClient: createHttpClient(services), offlineCache };
   const listenerMiddleware = createListenerMiddleware({ extra: dependencies });
   const startListening = listenerMiddleware.startListening as StartListening;
   startSessionListeners(startListening);
+  startPersistenceListeners(startListening);
+  startLotListeners(startListening);
   startAlertListeners(startListening);
   startBidListeners(startListening);
   startLanguageListeners(startListening);
@@ -64,11 +73,13 @@ export function createStore(services: Services) {
         serializableCheck: false,
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(api.middleware),
+        .concat(createRestoreMiddleware(offlineCache), api.middleware),
   });
 }
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+/** Returned by a thunk that starts background work. */
+export type StopFunction = () => void;
 export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;

@@ -1,8 +1,12 @@
 import type { TFunction } from 'i18next';
 import Clock from 'lucide-react-native/icons/clock';
 import Timer from 'lucide-react-native/icons/timer';
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsJustExtended } from '../../hooks/useIsJustExtended';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLotPhase } from '../../hooks/useLiveLot';
 import { useServerClock } from '../../hooks/useServerClock';
 import type { LotState } from '../../services/api/schema';
@@ -44,7 +48,21 @@ interface Props {
   calmTone?: Tone;
 }
 
-export function CountdownBadge({ targetTime, isStart, extensionSec = 0, calmTone = 'neutral' }: Props) {
+/** Offline, a late bid can move the end unnoticed, so the badge names the time and does not count. */
+export function CountdownBadge(props: Props) {
+  return useIsOnline() ? <RunningCountdownBadge {...props} /> : <DueTimeBadge {...props} />;
+}
+
+function DueTimeBadge({ targetTime, isStart, calmTone }: Props) {
+  const { t } = useTranslation();
+  const { formatShortDate, formatTime } = useFormatters();
+  const time = moment().isSame(targetTime, 'day') ? formatTime(targetTime) : formatShortDate(targetTime);
+  return (
+    <Badge tone={calmTone} label={t(isStart ? 'connection.dueToStart' : 'connection.dueToEnd', { time })} />
+  );
+}
+
+function RunningCountdownBadge({ targetTime, isStart, extensionSec = 0, calmTone = 'neutral' }: Props) {
   const { t } = useTranslation();
   const seconds = useServerClock(nowMs => getDisplayedSeconds(targetTime, nowMs));
   const time = formatDuration(t, seconds);
@@ -63,8 +81,12 @@ export function CountdownBadge({ targetTime, isStart, extensionSec = 0, calmTone
 export function LotCountdownBadge({ lot, calmTone }: { lot: LotState; calmTone?: Tone }) {
   const { t } = useTranslation();
   const phase = useLotPhase(lot);
+  const isJustExtended = useIsJustExtended(lot);
   if (phase === 'ended') {
     return <Badge icon={Clock} tone={calmTone} label={t('common.countdown.ended')} />;
+  }
+  if (isJustExtended) {
+    return <Badge icon={Timer} tone="danger" label={t('common.countdown.extended')} />;
   }
   const isStart = phase === 'upcoming';
   return (

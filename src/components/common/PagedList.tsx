@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useHeldDuringTouch } from '../../hooks/useHeldDuringTouch';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import type { Page } from '../../services/api/api';
 import { ErrorView } from './ErrorView';
@@ -16,7 +17,7 @@ export interface PagedQuery<Item> {
   isFetching: boolean;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => unknown;
+  refetch: (options?: { refetchCachedPages?: boolean }) => unknown;
 }
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -43,7 +44,8 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { currentData, error, isFetching, hasNextPage } = query;
+  const { error, isFetching, hasNextPage } = query;
+  const [currentData, touchHandlers] = useHeldDuringTouch(query.currentData);
 
   // A lot whose price changed between two pages can be in both.
   const items = useMemo(() => {
@@ -56,7 +58,7 @@ export function PagedList<Item extends { id: string }>({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   }
 
@@ -105,6 +107,7 @@ export function PagedList<Item extends { id: string }>({
         <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.textSecondary} />
       }
       contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom }}
+      {...touchHandlers}
       {...props}
     />
   );

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../navigation/useBottomInset';
+import { ScreenOffsetContext } from '../connection/OfflineLayout';
 import { Column } from './layout';
 
 interface Props {
@@ -13,8 +14,9 @@ interface Props {
 
 export function Screen({ isEdgeToEdge, children }: Props) {
   const { top } = useSafeAreaInsets();
+  const screenOffset = useContext(ScreenOffsetContext);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={screenOffset} style={styles.screen}>
       {!isEdgeToEdge && <View style={{ height: top + spacing.md }} />}
       {children}
     </KeyboardAvoidingView>

@@ -1,5 +1,7 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { CombinedState } from '@reduxjs/toolkit/query';
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { sendRequest } from './baseQuery';
+import { baseQuery } from './baseQuery';
 
 export const API_TAGS = [
   'Alerts',
@@ -13,11 +15,18 @@ export const API_TAGS = [
   'Vehicles',
 ] as const;
 
+type ApiTag = (typeof API_TAGS)[number];
+
+/** Carries a part of the API's state from the offline cache. */
+export const queryRestored = createAction<object>('offlineCache/queryRestored');
+
 /** Each area adds its endpoints with `injectEndpoints`. */
 export const api = createApi({
-  baseQuery: sendRequest,
+  baseQuery,
   tagTypes: API_TAGS,
   refetchOnMountOrArgChange: true,
+  extractRehydrationInfo: action =>
+    queryRestored.match(action) ? (action.payload as CombinedState<{}, ApiTag, 'api'>) : undefined,
   endpoints: () => ({}),
 });
 

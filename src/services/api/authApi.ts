@@ -9,8 +9,5 @@ export const authApi = api.injectEndpoints({
     renewSession: build.mutation<SessionResponse, void>({
       query: () => ({ method: 'POST', url: '/auth/refresh' }),
     }),
-    signOut: build.mutation<void, void>({
-      query: () => ({ method: 'POST', url: '/auth/sign-out' }),
-    }),
   }),
 });

@@ -22,3 +22,11 @@ export function getApiError(error: unknown): ApiError {
   const isApiError = typeof error === 'object' && error !== null && 'code' in error;
   return isApiError ? (error as ApiError) : { code: 'internal_error' };
 }
+
+export function isServerDown(code: ApiError['code']): boolean {
+  return code === 'unreachable' || code === 'service_unavailable';
+}
+
+export function isSessionError(code: ApiError['code']): boolean {
+  return code === 'invalid_token' || code === 'company_suspended' || code === 'company_pending';
+}

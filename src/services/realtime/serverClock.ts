@@ -2,8 +2,10 @@ import type { AxiosInstance } from 'axios';
 import type { HealthResponse } from '../api/schema';
 
 const TICK_INTERVAL_MS = 250;
+const MAX_PRECISE_ROUND_TRIP_MS = 1000;
 
 // Relative to the monotonic clock, so that changing the phone's time moves no countdown.
+// That clock can pause while the phone sleeps, so every resume measures the offset again.
 let serverClockOffsetMs = Date.now() - performance.now();
 let timerId: ReturnType<typeof setInterval> | undefined;
 const listeners = new Set<() => void>();
@@ -12,11 +14,27 @@ export function getServerTimeMs(): number {
   return performance.now() + serverClockOffsetMs;
 }
 
-/** Measures the offset, taking the server's reading to lie halfway through the round trip. */
-export async function synchronizeServerClock(httpClient: AxiosInstance): Promise<void> {
+/** Measures the offset. Resolves to false if the response was too slow for a precise measurement. */
+export async function synchronizeServerClock(
+  httpClient: AxiosInstance,
+  signal?: AbortSignal,
+): Promise<boolean> {
   const sentAtMs = performance.now();
-  const { data } = await httpClient.get<HealthResponse>('/health');
-  serverClockOffsetMs = Date.parse(data.serverTime) - (sentAtMs + performance.now()) / 2;
+  const { data } = await httpClient.get<HealthResponse>('/health', { signal });
+  // The server read its clock at an unknown moment of the round trip.
+  const serverTimeMs = Date.parse(data.serverTime);
+  if (Number.isNaN(serverTimeMs)) {
+    throw new Error(`serverTime=${data.serverTime} is not a time`);
+  }
+  const minOffsetMs = serverTimeMs - performance.now();
+  const maxOffsetMs = serverTimeMs - sentAtMs;
+
+  const isPrecise = maxOffsetMs - minOffsetMs <= MAX_PRECISE_ROUND_TRIP_MS;
+  // A slow response moves the offset only as far as it proves the offset wrong.
+  serverClockOffsetMs = isPrecise
+    ? (minOffsetMs + maxOffsetMs) / 2
+    : Math.min(Math.max(serverClockOffsetMs, minOffsetMs), maxOffsetMs);
+  return isPrecise;
 }
 
 /** All subscribers share one timer, which runs only while there is one. */
