@@ -1,3 +1,38 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { QuoteInput, TransportOrderInput, TransportOrderResponse } from '../services/api/schema';
 
-export const transportSlice = createSlice({ name: 'transport', initialState: {}, reducers: {} });
+export type TransportChoice = Omit<QuoteInput, 'vehicleId'>;
+export type DeliveryDetails = Required<Omit<TransportOrderInput, 'quoteId'>>;
+
+interface TransportState {
+  /** What the calculator opens with. */
+  lastChoice: TransportChoice | null;
+  /** Fills the form of the next booking. */
+  lastOrder: TransportOrderResponse | null;
+  /** The edited fields of each booking form, by vehicle and destination. */
+  drafts: Record<string, Partial<DeliveryDetails> | undefined>;
+}
+
+const initialState: TransportState = { lastChoice: null, lastOrder: null, drafts: {} };
+
+export const transportSlice = createSlice({
+  name: 'transport',
+  initialState,
+  reducers: {
+    transportChosen(state, { payload }: PayloadAction<TransportChoice | null>) {
+      state.lastChoice = payload;
+    },
+    bookingDraftChanged(
+      state,
+      { payload }: PayloadAction<{ draftKey: string; changes: Partial<DeliveryDetails> }>,
+    ) {
+      state.drafts[payload.draftKey] = { ...state.drafts[payload.draftKey], ...payload.changes };
+    },
+    transportBooked(state, { payload }: PayloadAction<{ draftKey: string; order: TransportOrderResponse }>) {
+      delete state.drafts[payload.draftKey];
+      state.lastOrder = payload.order;
+    },
+  },
+});
+
+export const { transportChosen, bookingDraftChanged, transportBooked } = transportSlice.actions;

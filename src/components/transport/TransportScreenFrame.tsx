@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { VehicleCard } from '../../services/api/schema';
+import { vehiclesApi } from '../../services/api/vehiclesApi';
+import { getVehicleName } from '../../utils/vehicle';
+import { ErrorView } from '../common/ErrorView';
+import { StackHeader } from '../common/headers';
+import { Screen, ScreenContent } from '../common/Screen';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+
+export function PendingContent({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  return (
+    <ScreenContent>
+      {error ? (
+        <ErrorView error={error} onRetry={onRetry} />
+      ) : (
+        <Skeleton>
+          <SkeletonBlock height={180} />
+          <SkeletonBlock height={106} />
+          <SkeletonBlock height={180} />
+        </Skeleton>
+      )}
+    </ScreenContent>
+  );
+}
+
+interface Props {
+  title: string;
+  vehicleId: string;
+  renderContent: (vehicle: VehicleCard) => ReactNode;
+}
+
+/** Loads the vehicle of a transport screen, and names it in the header. */
+export function TransportScreenFrame({ title, vehicleId, renderContent }: Props) {
+  const { t } = useTranslation();
+  const { currentData: vehicle, error, refetch } = vehiclesApi.useGetVehicleQuery(vehicleId);
+  return (
+    <Screen>
+      <StackHeader
+        title={title}
+        subtitle={vehicle && `${getVehicleName(vehicle)} · ${t('common.lot', { number: vehicle.lotNumber })}`}
+      />
+      {vehicle ? renderContent(vehicle) : <PendingContent error={error} onRetry={refetch} />}
+    </Screen>
+  );
+}
