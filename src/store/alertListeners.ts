@@ -1,3 +1,133 @@
-import type { StartListening } from './store';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { Platform } from 'react-native';
+import { alertsApi, INBOX_TAG, REMINDERS_TAG } from '../services/api/alertsApi';
+import type { API_TAGS } from '../services/api/api';
+import { biddingApi } from '../services/api/biddingApi';
+import { profileApi } from '../services/api/profileApi';
+import type { AlertType } from '../services/api/schema';
+import { clearDeviceToken, loadDeviceToken } from '../services/push/deviceToken';
+import type { PushMessage } from '../services/push/types';
+import { getLotNotificationId } from '../utils/notifications';
+import { bannersDismissed, isOutbidAlertObsolete } from './alertsSlice';
+import {
+  openNotification,
+  presentAlert,
+  requestNotificationPermission,
+  scheduleReminders,
+} from './alertThunks';
+import { userEventReceived } from './realtimeActions';
+import { selectIsSignedIn, userDataCleared } from './sessionSlice';
+import type { RootState, StartListening } from './store';
 
-export function startAlertListeners(_: StartListening): void {}
+const ALERT_EVENT_TYPE = 'alert';
+const REGISTRATION_RETRY_DELAY_MS = 5000;
+
+/** The cached data that an alert makes stale, besides the inbox. */
+const TAGS_BY_ALERT_TYPE: Partial<Record<AlertType, (typeof API_TAGS)[number][]>> = {
+  lot_withdrawn: ['Bids'],
+  won: ['Purchases'],
+  purchase_updated: ['Purchases'],
+  saved_search: ['SavedSearches'],
+};
+
+export function startAlertListeners(startListening: StartListening): void {
+  startRegistrationListeners(startListening);
+  startMessageListeners(startListening);
+  startReminderListeners(startListening);
+}
+
+function startRegistrationListeners(startListening: StartListening): void {
+  // Runs from each sign-in until the session ends.
+  startListening({
+    predicate: (_, state, previous) => selectIsSignedIn(state) && !selectIsSignedIn(previous),
+    async effect(_, { condition, dispatch, extra, fork }) {
+      const { push } = extra.services;
+      const sessionEnd = condition((__, state) => !selectIsSignedIn(state));
+      const token = await loadDeviceToken();
+      push.register(token);
+      const subscriptions = [
+        push.onMessage(alert => dispatch(presentAlert(alert))),
+        push.onNotificationPress(data => dispatch(openNotification(data))),
+        dispatch(alertsApi.endpoints.listClosingReminders.initiate()).unsubscribe,
+      ];
+      // The end of this effect cancels the fork.
+      fork(async ({ delay }) => {
+        const request = { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' } as const;
+        while ((await dispatch(alertsApi.endpoints.storeDeviceToken.initiate(request))).error) {
+          await delay(REGISTRATION_RETRY_DELAY_MS);
+        }
+      });
+      await sessionEnd;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  });
+
+  startListening({
+    actionCreator: userDataCleared,
+    async effect(_, { extra }) {
+      await Promise.all([extra.services.push.unregister(), clearDeviceToken()]);
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(biddingApi.endpoints.submitBid.matchFulfilled),
+    effect: (_, { dispatch }) => dispatch(requestNotificationPermission()),
+  });
+}
+
+function startMessageListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: userEventReceived,
+    effect({ payload: event }, { dispatch, extra }) {
+      if (event.type !== ALERT_EVENT_TYPE) {
+        return;
+      }
+      const message = event.payload as PushMessage;
+      dispatch(alertsApi.util.invalidateTags([INBOX_TAG, ...(TAGS_BY_ALERT_TYPE[message.alert.type] ?? [])]));
+      extra.services.push.receiveMessage(message);
+    },
+  });
+
+  startListening({
+    predicate: (_, state, previous) => state.lots !== previous.lots && findObsoleteBanners(state).length > 0,
+    effect(_, { dispatch, getState }) {
+      dispatch(bannersDismissed(findObsoleteBanners(getState())));
+    },
+  });
+
+  startListening({
+    matcher: biddingApi.endpoints.submitBid.matchFulfilled,
+    async effect({ payload: { vehicle } }, { extra }) {
+      if (vehicle.bidStatus === 'leading') {
+        await extra.services.push.cancelNotification(getLotNotificationId('outbid', vehicle.id));
+      }
+    },
+  });
+}
+
+/** Returns vehicle ids. */
+function findObsoleteBanners({ alerts, lots }: RootState): string[] {
+  return alerts.bannerQueue
+    .filter(alert => isOutbidAlertObsolete(alert, lots[alert.targetId]))
+    .map(alert => alert.targetId);
+}
+
+function startReminderListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(alertsApi.endpoints.listClosingReminders.matchFulfilled, userDataCleared),
+    async effect(action, { cancelActiveListeners, dispatch, signal }) {
+      cancelActiveListeners();
+      if (alertsApi.endpoints.listClosingReminders.matchFulfilled(action)) {
+        await dispatch(scheduleReminders(action.payload.items, signal));
+      }
+    },
+  });
+
+  // The toggle decides whether there are reminders, and the language decides their text.
+  startListening({
+    matcher: profileApi.endpoints.updateProfile.matchFulfilled,
+    effect(_, { dispatch }) {
+      dispatch(alertsApi.util.invalidateTags([REMINDERS_TAG]));
+    },
+  });
+}

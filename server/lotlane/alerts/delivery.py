@@ -5,7 +5,7 @@ from sqlalchemy import case, func, literal, select, true, update
 from lotlane.accounts.models import User
 from lotlane.alerts.gateway import PushGateway, PushMessage
 from lotlane.alerts.models import Alert, AlertType, DeviceToken
-from lotlane.alerts.schemas import AlertRecord
+from lotlane.alerts.schemas import AlertResponse
 from lotlane.core.context import AppContext
 
 # One batch per run keeps every run short, so that a backlog never occupies the worker.
@@ -50,7 +50,7 @@ async def send_pending_alerts(context: AppContext, gateway: PushGateway) -> None
         messages = [
             PushMessage(
                 user_id=row.user_id,
-                alert=AlertRecord.model_validate(row),
+                alert=AlertResponse.model_validate(row),
                 device_tokens=row.device_tokens if row.is_enabled and not row.read else [],
             )
             for row in await connection.execute(CLAIM_PENDING_ALERTS)

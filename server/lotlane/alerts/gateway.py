@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from lotlane.alerts.schemas import AlertRecord
+from lotlane.alerts.schemas import AlertResponse
 from lotlane.core.context import AppContext
 from lotlane.core.schemas import Schema
 from lotlane.realtime.publishing import UserEvent, publish_user_events
@@ -16,7 +16,7 @@ ALERT_EVENT_TYPE = "alert"
 
 class PushMessage(Schema):
     user_id: UUID = Field(exclude=True)
-    alert: AlertRecord
+    alert: AlertResponse
     # The devices that show a notification. With none, the message only refreshes the user's inbox.
     device_tokens: list[str]
 

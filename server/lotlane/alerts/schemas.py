@@ -2,31 +2,30 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, StringConstraints, with_config
-from pydantic.alias_generators import to_camel
-from typing_extensions import TypedDict
+from pydantic import Field, StringConstraints
 
 from lotlane.alerts.models import AlertType, DevicePlatform
 from lotlane.auctions.lots import LotState
 from lotlane.core.schemas import NO_NUL_PATTERN, Schema
 
+OMITTED_IF_NONE = Field(exclude_if=lambda value: value is None)
 
-@with_config(ConfigDict(alias_generator=to_camel))
-class AlertParameters(TypedDict, total=False):
+
+class AlertParameters(Schema):
     """The values in an alert's text. The alert's type decides which of them are present."""
 
-    amount_eur: int
-    own_amount_eur: int
-    lot_ends_at: datetime
-    country: str
-    lot_count: int
-    match_count: int
-    vehicle_names: list[str]
-    status: str
-    claim_status: str | None
+    amount_eur: Annotated[int | None, OMITTED_IF_NONE] = None
+    own_amount_eur: Annotated[int | None, OMITTED_IF_NONE] = None
+    lot_ends_at: Annotated[datetime | None, OMITTED_IF_NONE] = None
+    country: Annotated[str | None, OMITTED_IF_NONE] = None
+    lot_count: Annotated[int | None, OMITTED_IF_NONE] = None
+    match_count: Annotated[int | None, OMITTED_IF_NONE] = None
+    vehicle_names: Annotated[list[str] | None, OMITTED_IF_NONE] = None
+    status: Annotated[str | None, OMITTED_IF_NONE] = None
+    claim_status: Annotated[str | None, OMITTED_IF_NONE] = None
 
 
-class AlertRecord(Schema):
+class AlertResponse(Schema):
     id: UUID
     type: AlertType
     target_id: UUID
@@ -34,10 +33,7 @@ class AlertRecord(Schema):
     parameters: AlertParameters
     read: bool
     created_at: datetime
-
-
-class AlertResponse(AlertRecord):
-    # The current state of an `outbid` alert's lot, while that lot is open.
+    # In the inbox, the current state of an `outbid` alert's lot while that lot is open.
     lot: LotState | None = None
 
 

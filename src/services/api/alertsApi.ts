@@ -1,0 +1,34 @@
+import { api, cursorPaging, type Cursor, type Page } from './api';
+import type { AlertResponse, ClosingReminders, DeviceTokenRequest, UnreadAlertCount } from './schema';
+
+export const INBOX_TAG = { type: 'Alerts', id: 'inbox' } as const;
+export const REMINDERS_TAG = { type: 'Alerts', id: 'reminders' } as const;
+
+export const alertsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listAlerts: build.infiniteQuery<Page<AlertResponse>, void, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam }) => ({ url: '/alerts', params: { cursor: pageParam } }),
+      providesTags: [INBOX_TAG],
+    }),
+    countUnreadAlerts: build.query<UnreadAlertCount, void>({
+      query: () => ({ url: '/alerts/unread-count' }),
+      providesTags: [INBOX_TAG],
+    }),
+    listClosingReminders: build.query<ClosingReminders, void>({
+      query: () => ({ url: '/alerts/closing-reminders' }),
+      providesTags: [REMINDERS_TAG, 'Bids', 'Favourites'],
+    }),
+    markAlertRead: build.mutation<void, string>({
+      query: alertId => ({ method: 'POST', url: `/alerts/${alertId}/read` }),
+      invalidatesTags: [INBOX_TAG],
+    }),
+    markAllAlertsRead: build.mutation<void, void>({
+      query: () => ({ method: 'POST', url: '/alerts/read' }),
+      invalidatesTags: [INBOX_TAG],
+    }),
+    storeDeviceToken: build.mutation<void, DeviceTokenRequest>({
+      query: data => ({ method: 'PUT', url: '/device-token', data }),
+    }),
+  }),
+});
