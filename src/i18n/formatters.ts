@@ -1,8 +1,17 @@
 import i18next, { t } from 'i18next';
 import memoize from 'lodash-es/memoize';
 import moment from 'moment';
+import 'moment/locale/de';
 import 'moment/locale/en-gb';
+import 'moment/locale/es';
+import 'moment/locale/fr';
+import 'moment/locale/it';
+import 'moment/locale/nl';
+import 'moment/locale/pl';
 import { getServerTimeMs } from '../services/realtime/serverClock';
+
+// Each locale import also makes itself moment's global locale.
+moment.locale('en-gb');
 
 function createFormatters(language: string) {
   const locale = language === 'en' ? 'en-GB' : language;
