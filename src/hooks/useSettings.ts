@@ -25,7 +25,9 @@ export function useSettings(savedSettings: Settings): SettingsEditor {
   async function sendChanges(changes: Partial<Settings>): Promise<void> {
     const { error } = await updateProfile(changes);
     if (error) {
-      dispatch(toastShown({ tone: 'danger', title: t('profile.saveFailed'), message: getErrorMessage(error) }));
+      dispatch(
+        toastShown({ tone: 'danger', title: t('profile.saveFailed'), message: getErrorMessage(error) }),
+      );
     }
     setPendingChanges(pending => pending.filter(item => item !== changes));
   }

@@ -33,7 +33,11 @@ export function AuctionDetailScreen({ route }: RootScreenProps<'AuctionDetail'>)
     return (
       <ScreenContent>
         {getApiError(error).code === 'not_found' ? (
-          <EmptyListView icon={Gavel} title={t('auctions.notFoundTitle')} message={t('auctions.notFoundText')}>
+          <EmptyListView
+            icon={Gavel}
+            title={t('auctions.notFoundTitle')}
+            message={t('auctions.notFoundText')}
+          >
             <BrowseAuctionsButton />
           </EmptyListView>
         ) : (

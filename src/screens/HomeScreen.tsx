@@ -62,7 +62,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     }
     return (
       <>
-        <HomeSection title={t('home.recommended')} query={recommendations} skeleton={<RecommendationSkeleton />}>
+        <HomeSection
+          title={t('home.recommended')}
+          query={recommendations}
+          skeleton={<RecommendationSkeleton />}
+        >
           {({ items }) => (
             <RecommendationCarousel
               // Changed preferences start again at the best match.
@@ -89,11 +93,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <ScreenContent
         testID="home-content"
         refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refreshScreen} tintColor={colors.textSecondary} />
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshScreen}
+            tintColor={colors.textSecondary}
+          />
         }
       >
         <View>
-          <Greeting userName={user.name} liveAuctionCount={summary.data && countAuctions(summary.data, 'live')} />
+          <Greeting
+            userName={user.name}
+            liveAuctionCount={summary.data && countAuctions(summary.data, 'live')}
+          />
           <ActiveBidList />
         </View>
         {renderSections()}

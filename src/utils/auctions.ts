@@ -10,7 +10,11 @@ export function getNextChangeAt({ status, startsAt, closesAt }: AuctionCard): st
 }
 
 /** An empty `countries` counts all countries. */
-export function countAuctions(summary: AuctionSummary, status: AuctionStatus, countries: string[] = []): number {
+export function countAuctions(
+  summary: AuctionSummary,
+  status: AuctionStatus,
+  countries: string[] = [],
+): number {
   const matchingCounts = summary.counts.filter(
     count => count.status === status && (countries.length === 0 || countries.includes(count.country)),
   );
@@ -19,7 +23,10 @@ export function countAuctions(summary: AuctionSummary, status: AuctionStatus, co
 
 /** Returns the countries that have an auction with any status, those with the most auctions first. */
 export function listAuctionCountries({ counts }: AuctionSummary): string[] {
-  const sumCounts = (country: string) => sumBy(counts, count => (count.country === country ? count.auctionCount : 0));
+  const sumCounts = (country: string) =>
+    sumBy(counts, count => (count.country === country ? count.auctionCount : 0));
   const countries = uniq(counts.map(count => count.country));
-  return countries.sort((first, second) => sumCounts(second) - sumCounts(first) || first.localeCompare(second));
+  return countries.sort(
+    (first, second) => sumCounts(second) - sumCounts(first) || first.localeCompare(second),
+  );
 }

@@ -1,8 +1,12 @@
 """The live, upcoming and closed sample auctions, relative to now."""
 
-from datetime import timedelta
+import asyncio
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 
-from dev.seed.accounts import SeedUsers
+from sqlalchemy import update
+
+from dev.seed.accounts import SeedUser, SeedUsers
 from dev.seed.auctions import (
     AUCTION_DURATION,
     close_auction_in_past,
@@ -11,44 +15,85 @@ from dev.seed.auctions import (
     submit_bids,
     submit_rival_bids,
 )
+from lotlane.auctions.models import Auction
 from lotlane.core.context import AppContext
 
-LIVE_AUCTION_HOURS_LEFT = [1.3, 1.7, 2.5, 4, 7, 22, 27, 31, 46]
-UPCOMING_AUCTION_HOURS_UNTIL_START = [3, 18, 26, 43, 66, 90, 115, 140, 165, 190, 215]
+LIVE_AUCTION_MINUTES_LEFT = [45, 75, 105, 150, 240, 420, 1320, 1620, 2640]
+# The hours until each auction starts, and the hours since it was published.
+UPCOMING_AUCTION_HOURS = [
+    (3, 120),
+    (18, 2),
+    (26, 96),
+    (43, 5),
+    (66, 9),
+    (90, 72),
+    (115, 54),
+    (140, 49),
+    (165, 30),
+    (190, 26),
+    (215, 21),
+]
 CLOSED_AUCTION_DAYS_AGO = [1, 3, 6, 10, 12, 16, 21, 27]
+# The time to the end of an auction in which every lot still takes bids.
+BIDDING_WINDOW = timedelta(hours=2)
+
+
+async def seed_started_auction(
+    context: AppContext,
+    users: SeedUsers,
+    index: int,
+    ends_at: datetime,
+    bid_sequences: Sequence[list[SeedUser]],
+) -> None:
+    """The last lots get `bid_sequences`. Bids need open lots, so the auction moves to `ends_at` afterwards."""
+    initial_ends_at = max(ends_at, get_current_minute()) + BIDDING_WINDOW
+    auction_id, vehicles = await publish_sample_auction(
+        context, index, initial_ends_at - AUCTION_DURATION, initial_ends_at
+    )
+    for bidders in bid_sequences:
+        await submit_bids(context, vehicles.pop(), bidders)
+    await submit_rival_bids(context, vehicles, users.rivals)
+    await close_auction_in_past(context, auction_id, initial_ends_at - ends_at)
+
+
+async def seed_upcoming_auction(
+    context: AppContext, index: int, starts_at: datetime, published_at: datetime
+) -> None:
+    auction_id, _ = await publish_sample_auction(context, index, starts_at, starts_at + AUCTION_DURATION)
+    async with context.database.connect() as connection:
+        await connection.execute(
+            update(Auction).where(Auction.id == auction_id).values(published_at=published_at)
+        )
 
 
 async def seed_open_auctions(context: AppContext, users: SeedUsers) -> None:
-    """The buyer's company leads on the last lot of some live auctions, and is outbid on others."""
+    """The buyer's company leads on the last lot of some live auctions, and is outbid on another."""
     now = get_current_minute()
+    rounded_now = now - timedelta(minutes=now.minute % 5)
     buyer, colleague, rival = (users.by_role[role] for role in ("buyer", "colleague", "rival"))
-    own_bid_sequences = [
-        [*users.rivals[:3], buyer, rival],
-        [*users.rivals[2:4], buyer],
-        [rival, colleague],
-        [buyer, users.rivals[0], buyer],
-    ]
-    for index, hours_left in enumerate(LIVE_AUCTION_HOURS_LEFT):
-        ends_at = now + timedelta(hours=hours_left)
-        _, vehicles = await publish_sample_auction(context, index, ends_at - AUCTION_DURATION, ends_at)
-        if index < len(own_bid_sequences):
-            await submit_bids(context, vehicles.pop(), own_bid_sequences[index])
-        await submit_rival_bids(context, vehicles, users.rivals)
+    bid_sequences_by_index = {
+        0: [[*users.rivals[:3], buyer, rival]],
+        1: [[*users.rivals[2:4], buyer]],
+        2: [[rival, colleague]],
+        3: [[buyer, users.rivals[0], buyer]],
+    }
+    async with asyncio.TaskGroup() as tasks:
+        for index, minutes_left in enumerate(LIVE_AUCTION_MINUTES_LEFT):
+            ends_at = rounded_now + timedelta(minutes=minutes_left)
+            bid_sequences = bid_sequences_by_index.get(index, [])
+            tasks.create_task(seed_started_auction(context, users, index, ends_at, bid_sequences))
 
-    for index, hours in enumerate(UPCOMING_AUCTION_HOURS_UNTIL_START, start=len(LIVE_AUCTION_HOURS_LEFT)):
-        starts_at = now.replace(minute=0) + timedelta(hours=hours)
-        await publish_sample_auction(context, index, starts_at, starts_at + AUCTION_DURATION)
+    for index, (start_hours, age_hours) in enumerate(UPCOMING_AUCTION_HOURS, len(LIVE_AUCTION_MINUTES_LEFT)):
+        starts_at = now.replace(minute=0) + timedelta(hours=start_hours)
+        await seed_upcoming_auction(context, index, starts_at, now - timedelta(hours=age_hours))
 
 
 async def seed_closed_auctions(context: AppContext, users: SeedUsers) -> None:
     """The buyer won one lot of each closed auction and lost another."""
     buyer = users.by_role["buyer"]
-    ends_at = get_current_minute() + timedelta(hours=2)
-    for index, days_ago in enumerate(CLOSED_AUCTION_DAYS_AGO, start=100):
-        auction_id, vehicles = await publish_sample_auction(
-            context, index, ends_at - AUCTION_DURATION, ends_at
-        )
-        await submit_bids(context, vehicles.pop(), [users.rivals[0], buyer])
-        await submit_bids(context, vehicles.pop(), [buyer, users.rivals[1]])
-        await submit_rival_bids(context, vehicles, users.rivals)
-        await close_auction_in_past(context, auction_id, timedelta(days=days_ago))
+    bid_sequences = [[users.rivals[0], buyer], [buyer, users.rivals[1]]]
+    current_hour = get_current_minute().replace(minute=0)
+    async with asyncio.TaskGroup() as tasks:
+        for index, days_ago in enumerate(CLOSED_AUCTION_DAYS_AGO, start=100):
+            ends_at = current_hour - timedelta(days=days_ago)
+            tasks.create_task(seed_started_auction(context, users, index, ends_at, bid_sequences))

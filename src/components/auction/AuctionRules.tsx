@@ -38,7 +38,11 @@ export function AuctionRules({ auction }: { auction: AuctionCard }) {
   return (
     <Card isFlush>
       <Row style={styles.grid}>
-        <Rule icon={TrendingUp} label={t('auctions.rules.increment')} value={formatEur(auction.incrementEur)} />
+        <Rule
+          icon={TrendingUp}
+          label={t('auctions.rules.increment')}
+          value={formatEur(auction.incrementEur)}
+        />
         <Rule
           icon={CalendarClock}
           label={t(auction.status === 'closed' ? 'auctions.rules.closed' : 'auctions.rules.closes')}

@@ -23,7 +23,9 @@ export function Greeting({ userName, liveAuctionCount }: { userName: string; liv
   return (
     <Column gap="xs" style={styles.greeting}>
       <AppText variant="overline" color="accent">
-        {liveAuctionCount ? `${weekday} · ${t('home.liveAuctionCount', { count: liveAuctionCount })}` : weekday}
+        {liveAuctionCount
+          ? `${weekday} · ${t('home.liveAuctionCount', { count: liveAuctionCount })}`
+          : weekday}
       </AppText>
       <AppText variant="display" role="heading">
         {t(`home.greeting.${partOfDay}`, { name: firstName })}

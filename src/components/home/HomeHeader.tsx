@@ -13,7 +13,11 @@ export function HomeHeader({ userName }: { userName: string }) {
   const navigation = useNavigation();
   return (
     <Row style={styles.header}>
-      <Touchable aria-label={t('profile.title')} onPress={() => navigation.navigate('Profile')}>
+      <Touchable
+        testID="open-profile"
+        aria-label={t('profile.title')}
+        onPress={() => navigation.navigate('Profile')}
+      >
         <Avatar name={userName} />
       </Touchable>
       <SearchFieldButton />

@@ -45,7 +45,9 @@ export function PreferenceSettings({ settings, saveSettings }: SettingsEditor) {
           testID="preferred-countries"
           icon={Globe}
           label={t('profile.preferredCountries')}
-          value={countries.length > 0 ? formatRemainder(countries, SHOWN_FLAG_COUNT) : t('profile.noneChosen')}
+          value={
+            countries.length > 0 ? formatRemainder(countries, SHOWN_FLAG_COUNT) : t('profile.noneChosen')
+          }
           disabled={!isOnline}
           onPress={() => setOpenSheet('countries')}
         >

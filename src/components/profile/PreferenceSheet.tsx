@@ -65,7 +65,9 @@ export function PreferenceSheet({
       isOpen={isOpen}
       title={title}
       accessory={
-        values.length > 0 && <TextLink label={t('profile.clearSelection')} onPress={() => setDraftValues([])} />
+        values.length > 0 && (
+          <TextLink label={t('profile.clearSelection')} onPress={() => setDraftValues([])} />
+        )
       }
       onClose={saveAndClose}
       footer={<Button label={t('common.done')} onPress={saveAndClose} />}

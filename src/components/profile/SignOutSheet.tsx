@@ -24,7 +24,12 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
       onClose={isSigningOut ? undefined : onClose}
       footer={
         <>
-          <Button label={t('profile.signOut')} variant="danger" isLoading={isSigningOut} onPress={confirmSignOut} />
+          <Button
+            label={t('profile.signOut')}
+            variant="danger"
+            isLoading={isSigningOut}
+            onPress={confirmSignOut}
+          />
           <Button label={t('common.cancel')} variant="plain" disabled={isSigningOut} onPress={onClose} />
         </>
       }
