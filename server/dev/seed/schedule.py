@@ -45,7 +45,7 @@ async def seed_started_auction(
     ends_at: datetime,
     bid_sequences: Sequence[list[SeedUser]],
 ) -> None:
-    """The last lots get `bid_sequences`. Bids need open lots, so the auction moves to `ends_at` afterwards."""
+    """The last lots get `bid_sequences`. Bids need open lots, so `ends_at` is applied afterwards."""
     initial_ends_at = max(ends_at, get_current_minute()) + BIDDING_WINDOW
     auction_id, vehicles = await publish_sample_auction(
         context, index, initial_ends_at - AUCTION_DURATION, initial_ends_at

@@ -171,11 +171,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_vehicles_auction_id"), "vehicles", ["auction_id"], unique=False)
     op.create_index(
+        "ix_vehicles_by_auction_and_lot_number", "vehicles", ["auction_id", "lot_number"], unique=False
+    )
+    op.create_index(
         "ix_vehicles_comparable_sales",
         "vehicles",
         ["make_key", "model_key", "fuel", "lot_ends_at", "first_registration", "mileage_km"],
         unique=False,
         postgresql_where=sa.text("status = 'sold'"),
+    )
+    op.create_index(
+        "ix_vehicles_offered_by_auction_and_end",
+        "vehicles",
+        ["auction_id", "lot_ends_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'withdrawn'"),
     )
     op.create_index(
         "ix_vehicles_open_by_end",
@@ -576,8 +586,14 @@ def downgrade() -> None:
         "ix_vehicles_open_by_end", table_name="vehicles", postgresql_where=sa.text("status = 'open'")
     )
     op.drop_index(
+        "ix_vehicles_offered_by_auction_and_end",
+        table_name="vehicles",
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
+    op.drop_index(
         "ix_vehicles_comparable_sales", table_name="vehicles", postgresql_where=sa.text("status = 'sold'")
     )
+    op.drop_index("ix_vehicles_by_auction_and_lot_number", table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_auction_id"), table_name="vehicles")
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")

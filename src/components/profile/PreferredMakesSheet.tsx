@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchApi } from '../../services/api/searchApi';
+import { recommendationsApi } from '../../services/api/recommendationsApi';
 import { AppText } from '../common/AppText';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -8,8 +8,7 @@ import { PreferenceSheet, type PreferenceSheetProps } from './PreferenceSheet';
 
 export function PreferredMakesSheet(props: PreferenceSheetProps) {
   const { t } = useTranslation();
-  const { data, error, isFetching, refetch } = searchApi.useGetVehicleSummaryQuery({});
-  const makes = data?.facets.make.map(option => option.value);
+  const { data: makes, error, isFetching, refetch } = recommendationsApi.useListOfferedMakesQuery();
 
   function renderStatus(): ReactNode {
     if (makes) {
