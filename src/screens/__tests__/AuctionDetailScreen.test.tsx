@@ -7,6 +7,8 @@ import type { AuctionDetail } from '../../services/api/schema';
 async function renderAuction(overrides: Partial<AuctionDetail> = {}) {
   const api = createFakeApi()
     .on('get', '/auctions/{auction_id}', () => buildAuction(overrides))
+    .on('get', '/auctions/highlights', () => ({ closingSoonest: [], newAuctions: [] }))
+    .on('get', '/auctions/summary', () => ({ counts: [], nextChangeAt: null }))
     .on('get', '/vehicles', () => ({ items: [buildVehicle()], nextCursor: null }));
   await renderApp({ api, path: 'auctions/auction-1' });
   await advanceTime(100);
