@@ -1,3 +1,4 @@
 from lotlane.core.jobs import Job
+from lotlane.mail.delivery import send_pending_mail
 
-JOBS: list[Job] = []
+JOBS = [Job(send_pending_mail, interval_sec=2)]

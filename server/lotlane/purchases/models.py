@@ -20,7 +20,11 @@ class PurchaseStatus(StrEnum):
 
 class Purchase(Base):
     __tablename__ = "purchases"
-    __table_args__ = (Index(None, "company_id", "won_at", "id"),)
+    __table_args__ = (
+        Index(None, "company_id", "won_at", "id"),
+        Index(None, "status", "won_at", "id"),
+        Index(None, "won_at", "id"),
+    )
 
     # Equal to `vehicle_id`, so a won lot links to its purchase without a lookup.
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -45,6 +45,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("reply_to", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "next_attempt_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"), "outgoing_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "transport_tariffs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Text(), nullable=False),
@@ -411,6 +429,17 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "password_resets",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_password_resets")),
+    )
+    op.create_index(op.f("ix_password_resets_expires_at"), "password_resets", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False)
+    op.create_table(
         "purchases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -444,6 +473,10 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_purchases_company_id_won_at_id"), "purchases", ["company_id", "won_at", "id"], unique=False
     )
+    op.create_index(
+        op.f("ix_purchases_status_won_at_id"), "purchases", ["status", "won_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_purchases_won_at_id"), "purchases", ["won_at", "id"], unique=False)
     op.create_table(
         "transport_quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -487,6 +520,57 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "damage",
+                "mileage",
+                "missing_item",
+                "documents",
+                "other",
+                name="claimcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "in_review",
+                "resolved",
+                "rejected",
+                name="claimstatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="submitted",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["purchase_id"], ["purchases.id"], name=op.f("fk_claims_purchase_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_claims_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claims")),
+    )
+    op.create_index(op.f("ix_claims_created_at_id"), "claims", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_claims_purchase_id"), "claims", ["purchase_id"], unique=False)
+    op.create_index(
+        "uq_claims_open_by_purchase",
+        "claims",
+        ["purchase_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('submitted', 'in_review')"),
+    )
     op.create_table(
         "device_tokens",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -543,13 +627,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(
+        "uq_claims_open_by_purchase",
+        table_name="claims",
+        postgresql_where=sa.text("status IN ('submitted', 'in_review')"),
+    )
+    op.drop_index(op.f("ix_claims_purchase_id"), table_name="claims")
+    op.drop_index(op.f("ix_claims_created_at_id"), table_name="claims")
+    op.drop_table("claims")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("unmatched_lots")
     op.drop_index(op.f("ix_transport_quotes_vehicle_id"), table_name="transport_quotes")
     op.drop_table("transport_quotes")
+    op.drop_index(op.f("ix_purchases_won_at_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_status_won_at_id"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_company_id_won_at_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
+    op.drop_index(op.f("ix_password_resets_expires_at"), table_name="password_resets")
+    op.drop_table("password_resets")
     op.drop_index(op.f("ix_open_lots_search_vector"), table_name="open_lots", postgresql_using="gin")
     op.drop_index(op.f("ix_open_lots_mileage_km_id"), table_name="open_lots")
     op.drop_index(op.f("ix_open_lots_make_key_model_key"), table_name="open_lots")
@@ -601,6 +698,8 @@ def downgrade() -> None:
     op.drop_table("auction_announcements")
     op.drop_index("ix_transport_tariffs_by_route", table_name="transport_tariffs")
     op.drop_table("transport_tariffs")
+    op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
+    op.drop_table("outgoing_mails")
     op.drop_table("companies")
     op.drop_index(op.f("ix_auctions_ends_at"), table_name="auctions")
     op.drop_table("auctions")
