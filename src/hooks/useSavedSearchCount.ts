@@ -1,3 +1,5 @@
+import { savedSearchesApi } from '../services/api/savedSearchesApi';
+
 export function useSavedSearchCount(): number | undefined {
-  return undefined;
+  return savedSearchesApi.useListSavedSearchesInfiniteQuery().data?.pages.flatMap(page => page.items).length;
 }

@@ -1,6 +1,10 @@
+import type { SearchCriteria } from '../services/api/schema';
+
 export interface SearchParams {
   /** Replaces the current criteria. */
-  criteria?: { query?: string; make?: string[]; model?: string[] };
+  criteria?: SearchCriteria;
+  /** Replaces the current criteria with typed text, as in `lotlane://search?query=golf`. */
+  query?: string;
   /** Runs this saved search. */
   savedSearchId?: string;
   focus?: 'query' | 'filters';

@@ -1,33 +1,57 @@
-import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyListView } from '../components/common/EmptyListView';
-import { TabHeader } from '../components/common/headers';
-import { PagedList } from '../components/common/PagedList';
+import { useEffect, useState } from 'react';
 import { Screen } from '../components/common/Screen';
-import { SortButton } from '../components/vehicle/SortButton';
-import { VehicleListItem } from '../components/vehicle/VehicleListItem';
-import { VehicleListSkeleton } from '../components/vehicle/VehicleListSkeleton';
-import type { VehicleSort } from '../services/api/schema';
-import { searchApi } from '../services/api/searchApi';
+import { SaveSearchSheet } from '../components/search/SaveSearchSheet';
+import { SearchFilterSheet } from '../components/search/SearchFilterSheet';
+import { SearchResultList } from '../components/search/SearchResultList';
+import { TypedSearch } from '../components/search/TypedSearch';
+import { useSearchParams } from '../hooks/useSearchParams';
+import type { TabScreenProps } from '../navigation/types';
+import type { SearchCriteria } from '../services/api/schema';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { criteriaChanged, sortChanged } from '../store/searchSlice';
 
-export function SearchScreen() {
-  const { t } = useTranslation();
-  const [sort, setSort] = useState<VehicleSort>('ending_soonest');
-  const query = searchApi.useListVehiclesInfiniteQuery({ sort });
+export function SearchScreen(props: TabScreenProps<'Search'>) {
+  const { navigation } = props;
+  const dispatch = useAppDispatch();
+  const { criteria, sort } = useAppSelector(state => state.search);
+  const [activePanel, setActivePanel] = useState<'query' | 'filters' | 'save'>();
+  const isLoadingCriteria = useSearchParams(props, setActivePanel);
+
+  useEffect(() => navigation.addListener('blur', () => setActivePanel(undefined)), [navigation]);
+
+  const closePanel = () => setActivePanel(undefined);
+
+  function applyCriteria(newCriteria: SearchCriteria): void {
+    dispatch(criteriaChanged(newCriteria));
+    closePanel();
+  }
+
   return (
     <Screen>
-      <TabHeader title={t('search.title')}>
-        <SortButton sort={sort} onChange={setSort} />
-      </TabHeader>
-      <PagedList
-        query={query}
-        renderItem={({ item }) => <VehicleListItem vehicle={item} />}
-        skeleton={<VehicleListSkeleton />}
-        emptyView={
-          <EmptyListView icon={Search} title={t('search.emptyTitle')} message={t('search.emptyText')} />
-        }
+      <TypedSearch
+        criteria={criteria}
+        isEditing={activePanel === 'query'}
+        onEdit={() => setActivePanel('query')}
+        onCancel={closePanel}
+        onSubmit={applyCriteria}
+      >
+        <SearchResultList
+          criteria={criteria}
+          sort={sort}
+          isLoadingCriteria={isLoadingCriteria}
+          onCriteriaChange={applyCriteria}
+          onSortChange={newSort => dispatch(sortChanged(newSort))}
+          onOpenFilters={() => setActivePanel('filters')}
+          onSave={() => setActivePanel('save')}
+        />
+      </TypedSearch>
+      <SearchFilterSheet
+        isOpen={activePanel === 'filters'}
+        criteria={criteria}
+        onApply={applyCriteria}
+        onClose={closePanel}
       />
+      <SaveSearchSheet isOpen={activePanel === 'save'} criteria={criteria} onClose={closePanel} />
     </Screen>
   );
 }

@@ -478,6 +478,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_won_at_id"), "purchases", ["won_at", "id"], unique=False)
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("criteria", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("alert_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "known_publication_ids", postgresql.ARRAY(sa.BigInteger()), server_default="{}", nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("last_run_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("last_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(
+        op.f("ix_saved_searches_user_id_created_at_id"),
+        "saved_searches",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "transport_quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -591,6 +613,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "pending_matches",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("saved_search_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["saved_search_id"],
+            ["saved_searches.id"],
+            name=op.f("fk_pending_matches_saved_search_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_matches")),
+    )
+    op.create_index(
+        op.f("ix_pending_matches_saved_search_id"), "pending_matches", ["saved_search_id"], unique=False
+    )
+    op.create_table(
         "transport_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
@@ -624,6 +662,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_transport_orders_quote_id"), table_name="transport_orders")
     op.drop_index(op.f("ix_transport_orders_booked_at_id"), table_name="transport_orders")
     op.drop_table("transport_orders")
+    op.drop_index(op.f("ix_pending_matches_saved_search_id"), table_name="pending_matches")
+    op.drop_table("pending_matches")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
     op.drop_table("device_tokens")
@@ -640,6 +680,8 @@ def downgrade() -> None:
     op.drop_table("unmatched_lots")
     op.drop_index(op.f("ix_transport_quotes_vehicle_id"), table_name="transport_quotes")
     op.drop_table("transport_quotes")
+    op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")
+    op.drop_table("saved_searches")
     op.drop_index(op.f("ix_purchases_won_at_id"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_status_won_at_id"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_company_id_won_at_id"), table_name="purchases")

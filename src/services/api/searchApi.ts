@@ -1,5 +1,5 @@
 import { api, cursorPaging, type Cursor, type Page } from './api';
-import type { operations, VehicleCard } from './schema';
+import type { operations, SearchCriteria, SearchSummary, Suggestions, VehicleCard } from './schema';
 
 export type VehicleQuery = Omit<NonNullable<operations['list_vehicles']['parameters']['query']>, 'cursor'>;
 
@@ -9,6 +9,13 @@ export const searchApi = api.injectEndpoints({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam }) => ({ url: '/vehicles', params: { ...queryArg, cursor: pageParam } }),
       providesTags: ['Vehicles'],
+    }),
+    getVehicleSummary: build.query<SearchSummary, SearchCriteria>({
+      query: criteria => ({ url: '/vehicles/summary', params: criteria }),
+      providesTags: ['Vehicles'],
+    }),
+    listSuggestions: build.query<Suggestions, string>({
+      query: query => ({ url: '/vehicles/suggestions', params: { query } }),
     }),
   }),
 });

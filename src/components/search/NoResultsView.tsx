@@ -1,0 +1,33 @@
+import Bell from 'lucide-react-native/icons/bell';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { SearchCriteria } from '../../services/api/schema';
+import { listCriteria } from '../../utils/searchCriteria';
+import { Button } from '../common/Button';
+import { EmptyListView } from '../common/EmptyListView';
+
+interface Props {
+  criteria: SearchCriteria;
+  onChange: (criteria: SearchCriteria) => void;
+  onSave: () => void;
+}
+
+export function NoResultsView({ criteria, onChange, onSave }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const hasFilters = listCriteria(criteria).length > 0;
+  const reason = Object.keys(criteria).length > 0 ? 'noMatches' : 'noLots';
+  return (
+    <EmptyListView icon={SearchX} title={t(`search.${reason}.title`)} message={t(`search.${reason}.text`)}>
+      <Button label={t('search.saveWithAlert')} icon={Bell} disabled={!isOnline} onPress={onSave} />
+      {reason === 'noMatches' && (
+        <Button
+          variant="secondary"
+          label={t(hasFilters ? 'search.removeFilters' : 'search.showAll')}
+          onPress={() => onChange(hasFilters ? { query: criteria.query } : {})}
+        />
+      )}
+    </EmptyListView>
+  );
+}
