@@ -38,7 +38,7 @@ function buildPythonCommand(name, moduleArguments) {
 const commands = [
   buildPythonCommand(
     'api',
-    `uvicorn --factory dev.api:create_development_app --host ${DEV_HOST} --port ${API_PORT} --log-level warning --ws-per-message-deflate false`,
+    `uvicorn --factory dev.api:create_development_app --host ${DEV_HOST} --port ${API_PORT} --log-level warning --ws-per-message-deflate false --ws-max-size 65536`,
   ),
   buildPythonCommand('worker', 'celery --quiet -A dev.worker worker --beat --concurrency 2'),
   !options['no-rivals'] && buildPythonCommand('rivals', 'dev.rivals'),
