@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recommendationsApi } from '../../services/api/recommendationsApi';
+import { searchApi } from '../../services/api/searchApi';
 import { AppText } from '../common/AppText';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -8,14 +8,17 @@ import { PreferenceSheet, type PreferenceSheetProps } from './PreferenceSheet';
 
 export function PreferredMakesSheet(props: PreferenceSheetProps) {
   const { t } = useTranslation();
-  const { data: makes, error, isFetching, refetch } = recommendationsApi.useListOfferedMakesQuery();
+  const { data, error, isFetching, refetch } = searchApi.useGetVehicleSummaryQuery({});
+  const makes = data?.facets.make.map(option => option.value);
 
   function renderStatus(): ReactNode {
     if (makes) {
       return makes.length === 0 && <AppText color="textTertiary">{t('profile.noMakes')}</AppText>;
     }
     if (error && !isFetching) {
-      return <ErrorNotice error={error} onRetry={refetch} />;
+      return (
+        <ErrorNotice error={error} onRetry={refetch} />
+      );
     }
     return (
       <Skeleton>
