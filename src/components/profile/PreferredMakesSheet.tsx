@@ -16,9 +16,7 @@ export function PreferredMakesSheet(props: PreferenceSheetProps) {
       return makes.length === 0 && <AppText color="textTertiary">{t('profile.noMakes')}</AppText>;
     }
     if (error && !isFetching) {
-      return (
-        <ErrorNotice error={error} onRetry={refetch} />
-      );
+      return <ErrorNotice error={error} onRetry={refetch} />;
     }
     return (
       <Skeleton>
