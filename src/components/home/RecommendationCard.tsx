@@ -60,19 +60,19 @@ export const RecommendationCard = memo(function RecommendationCardView({
       </Touchable>
       <Column gap="xs" style={styles.footer}>
         <Row wrap spread gap="xs">
-          <Row gap="sm">
-            <AppText variant="captionSmall" color="textTertiary">
-              {t(lot.currentBidEur === null ? 'common.startPrice' : 'common.currentBid')}
-            </AppText>
-            <TransportPriceLabel vehicle={vehicle} />
-          </Row>
+          <AppText variant="caption" color="textTertiary">
+            {t(lot.currentBidEur === null ? 'common.startPrice' : 'common.currentBid')}
+          </AppText>
           <Row gap="sm">
             <BidStatusBadge status={lot.bidStatus} />
             <LotCountdownBadge lot={lot} />
           </Row>
         </Row>
         <Row wrap spread>
-          <AppText variant="numberLarge">{formatEur(getPriceEur(lot))}</AppText>
+          <Row>
+            <AppText variant="numberLarge">{formatEur(getPriceEur(lot))}</AppText>
+            <TransportPriceLabel vehicle={vehicle} />
+          </Row>
           <Button label={t('home.viewLot')} variant="light" size="small" onPress={openLot} />
         </Row>
       </Column>
