@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { alertsApi, INBOX_TAG, REMINDERS_TAG } from '../services/api/alertsApi';
 import type { API_TAGS } from '../services/api/api';
 import { biddingApi } from '../services/api/biddingApi';
+import { getApiError, isServerDown } from '../services/api/errors';
+import { favouritesApi } from '../services/api/favouritesApi';
 import { profileApi } from '../services/api/profileApi';
 import type { AlertType } from '../services/api/schema';
 import { clearDeviceToken, loadDeviceToken } from '../services/push/deviceToken';
@@ -53,7 +55,11 @@ function startRegistrationListeners(startListening: StartListening): void {
       // The end of this effect cancels the fork.
       fork(async ({ delay }) => {
         const request = { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' } as const;
-        while ((await dispatch(alertsApi.endpoints.storeDeviceToken.initiate(request))).error) {
+        while (true) {
+          const { error } = await dispatch(alertsApi.endpoints.storeDeviceToken.initiate(request));
+          if (!error || !isServerDown(getApiError(error).code)) {
+            return;
+          }
           await delay(REGISTRATION_RETRY_DELAY_MS);
         }
       });
@@ -123,9 +129,12 @@ function startReminderListeners(startListening: StartListening): void {
     },
   });
 
-  // The toggle decides whether there are reminders, and the language decides their text.
+  // The profile holds the reminders' toggle and their language.
   startListening({
-    matcher: profileApi.endpoints.updateProfile.matchFulfilled,
+    matcher: isAnyOf(
+      favouritesApi.endpoints.setFavourite.matchFulfilled,
+      profileApi.endpoints.updateProfile.matchFulfilled,
+    ),
     effect(_, { dispatch }) {
       dispatch(alertsApi.util.invalidateTags([REMINDERS_TAG]));
     },

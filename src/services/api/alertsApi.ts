@@ -25,6 +25,15 @@ export const alertsApi = api.injectEndpoints({
     }),
     markAllAlertsRead: build.mutation<void, void>({
       query: () => ({ method: 'POST', url: '/alerts/read' }),
+      // A refetch renews only the first pages of a long list.
+      onQueryStarted(_, { dispatch, queryFulfilled }): void {
+        const markLoadedAlerts = alertsApi.util.updateQueryData('listAlerts', undefined, ({ pages }) => {
+          for (const alert of pages.flatMap(page => page.items)) {
+            alert.read = true;
+          }
+        });
+        queryFulfilled.then(() => dispatch(markLoadedAlerts)).catch(() => undefined);
+      },
       invalidatesTags: [INBOX_TAG],
     }),
     storeDeviceToken: build.mutation<void, DeviceTokenRequest>({

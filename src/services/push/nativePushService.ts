@@ -64,7 +64,10 @@ async function prepareNotification({ id, channel, title, body, data }: LocalNoti
       style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
       pressAction: { id: 'default', launchActivity: 'default' },
     },
-    ios: { ...sound, foregroundPresentationOptions: { banner: isAudible, sound: isAudible, list: true } },
+    ios: {
+      ...sound,
+      foregroundPresentationOptions: { alert: isAudible, banner: isAudible, sound: isAudible, list: true },
+    },
   } satisfies Notification;
 }
 
