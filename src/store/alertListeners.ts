@@ -6,6 +6,7 @@ import { biddingApi } from '../services/api/biddingApi';
 import { getApiError, isServerDown } from '../services/api/errors';
 import { favouritesApi } from '../services/api/favouritesApi';
 import { profileApi } from '../services/api/profileApi';
+import { savedSearchesApi } from '../services/api/savedSearchesApi';
 import type { AlertType } from '../services/api/schema';
 import { clearDeviceToken, loadDeviceToken } from '../services/push/deviceToken';
 import type { PushMessage } from '../services/push/types';
@@ -76,7 +77,7 @@ function startRegistrationListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(biddingApi.endpoints.submitBid.matchFulfilled),
+    matcher: isAnyOf(biddingApi.endpoints.submitBid.matchFulfilled, savedSearchesApi.endpoints.createSavedSearch.matchFulfilled),
     effect: (_, { dispatch }) => dispatch(requestNotificationPermission()),
   });
 }
