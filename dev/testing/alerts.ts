@@ -5,14 +5,18 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeApi } from '../fakes/FakeApi';
 import { advanceTime, createFakeApi } from './renderApp';
 
+/** The body that axios reports for status 204. */
+const NO_CONTENT = '';
+
 /** A server whose inbox is `alerts`. Later changes to the array show in later responses. */
 export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
-  function markRead(isSelected: (alert: AlertResponse) => boolean): void {
+  function markRead(isSelected: (alert: AlertResponse) => boolean): string {
     alerts.splice(
       0,
       Infinity,
       ...alerts.map(alert => (isSelected(alert) ? { ...alert, read: true } : alert)),
     );
+    return NO_CONTENT;
   }
   return createFakeApi()
     .on('get', '/alerts', () => ({ items: [...alerts], nextCursor: null }))
@@ -20,7 +24,7 @@ export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
     .on('get', '/alerts/closing-reminders', () => ({ items: [] }))
     .on('post', '/alerts/read', () => markRead(() => true))
     .on('post', '/alerts/{alert_id}/read', ({ url }) => markRead(({ id }) => url === `/alerts/${id}/read`))
-    .on('put', '/device-token', () => undefined);
+    .on('put', '/device-token', () => NO_CONTENT);
 }
 
 /** Sends `alert` over the socket. A muted alert is addressed to no device. */

@@ -77,7 +77,10 @@ function startRegistrationListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(biddingApi.endpoints.submitBid.matchFulfilled, savedSearchesApi.endpoints.createSavedSearch.matchFulfilled),
+    matcher: isAnyOf(
+      biddingApi.endpoints.submitBid.matchFulfilled,
+      savedSearchesApi.endpoints.createSavedSearch.matchFulfilled,
+    ),
     effect: (_, { dispatch }) => dispatch(requestNotificationPermission()),
   });
 }

@@ -34,7 +34,7 @@ describe('registration', () => {
   });
 
   test('is repeated until the server answers', async () => {
-    const storeToken = jest.fn().mockRejectedValueOnce(new Error('connection lost'));
+    const storeToken = jest.fn().mockRejectedValueOnce(new Error('connection lost')).mockResolvedValue('');
     await renderApp({ path, api: createInboxApi().on('put', '/device-token', storeToken) });
     await advanceTime(20_000);
     expect(storeToken).toHaveBeenCalledTimes(2);
