@@ -1,10 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import i18next from 'i18next';
 import { getActiveLanguage, resolveLanguage } from '../i18n/languages';
 import { profileApi } from '../services/api/profileApi';
 import type { Locale } from '../services/api/schema';
-import { sessionStarted } from './sessionSlice';
+import { sessionRestored, sessionStarted } from './sessionSlice';
 import type { AppThunk, StartListening } from './store';
 
 // The language belongs to the phone, so it outlives a sign-out.
@@ -43,7 +43,7 @@ export function startLanguageListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: sessionStarted,
+    matcher: isAnyOf(sessionRestored, sessionStarted),
     async effect(_, { dispatch }) {
       await restoration;
       dispatch(reportLanguage());
