@@ -29,7 +29,12 @@ module.exports = mergeConfig(phoneConfig, {
     unstable_conditionNames: ['browser'],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
-        { ...context, preferNativePlatform: false },
+        // zod's ES modules use `export * as`, which React Native's Babel preset cannot transform.
+        {
+          ...context,
+          preferNativePlatform: false,
+          isESMImport: context.isESMImport && !moduleName.startsWith('zod'),
+        },
         WEB_MODULES[moduleName] ?? moduleName,
         platform,
       ),
