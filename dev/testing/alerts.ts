@@ -6,11 +6,11 @@ import type { FakeApi } from '../fakes/FakeApi';
 import { advanceTime, createFakeApi } from './renderApp';
 
 /** The body that axios reports for status 204. */
-const NO_CONTENT = '';
+const NO_CONTENT = '' as unknown as void;
 
 /** A server whose inbox is `alerts`. Later changes to the array show in later responses. */
 export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
-  function markRead(isSelected: (alert: AlertResponse) => boolean): string {
+  function markRead(isSelected: (alert: AlertResponse) => boolean): void {
     alerts.splice(
       0,
       Infinity,
