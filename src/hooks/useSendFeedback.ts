@@ -1,3 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { feedbackApi } from '../services/api/feedbackApi';
+import { useServices } from '../services/ServicesContext';
+
+/** Returns a function that opens the mail composer, or the feedback form if that fails. */
 export function useSendFeedback(): () => Promise<void> {
-  return async () => undefined;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deviceInfo } = useServices();
+  const [getFeedbackAddress] = feedbackApi.useLazyGetFeedbackAddressQuery();
+
+  return async () => {
+    const subject = encodeURIComponent(t('feedback.mailSubject'));
+    const versionLine = t('feedback.appVersion', { version: deviceInfo.getAppVersion() });
+    const body = encodeURIComponent(`\r\n\r\n${versionLine}`);
+    try {
+      const { email } = await getFeedbackAddress().unwrap();
+      await Linking.openURL(`mailto:${email}?subject=${subject}&body=${body}`);
+    } catch {
+      navigation.navigate('Feedback');
+    }
+  };
 }

@@ -1,12 +1,10 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Linking, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SvgXml } from 'react-native-svg';
-import logo from '../assets/logo.json';
+import { Linking, StyleSheet } from 'react-native';
 import { SignInForm } from '../components/auth/SignInForm';
+import { SignInHero } from '../components/auth/SignInHero';
 import { AppText } from '../components/common/AppText';
-import { Fade } from '../components/common/Fade';
 import { Column, Row } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
@@ -19,14 +17,16 @@ import type { SignInRequest } from '../services/api/schema';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sessionStarted } from '../store/sessionSlice';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { websiteUrl } = useServices();
-  const { top } = useSafeAreaInsets();
   const { user, interruptionCode } = useAppSelector(state => state.session);
-  const [signIn, { error, isLoading }] = authApi.useSignInMutation();
+  const [signIn, { error, isLoading, reset }] = authApi.useSignInMutation();
+  const [email, setEmail] = useState(user?.email ?? '');
+  const [isResetShown, setIsResetShown] = useState(false);
   const noticeCode = error ? getApiError(error).code : interruptionCode;
 
   async function startSession(credentials: SignInRequest): Promise<void> {
@@ -36,17 +36,21 @@ export function SignInScreen() {
     }
   }
 
+  function openPasswordReset(): void {
+    reset();
+    setIsResetShown(true);
+  }
+
+  if (isResetShown) {
+    return (
+      <ForgotPasswordScreen email={email} onEmailChange={setEmail} onClose={() => setIsResetShown(false)} />
+    );
+  }
+
   return (
     <Screen isEdgeToEdge>
       <ScreenContent bounces={false} contentContainerStyle={styles.content}>
-        <View style={[styles.hero, { paddingTop: top + spacing.xl }]}>
-          <Image source={require('../assets/sign-in.jpg')} resizeMode="cover" style={styles.photo} />
-          <Fade edge="top" height={130} />
-          <Fade edge="bottom" height={90} />
-          <View role="img" aria-label="Lotlane">
-            <SvgXml xml={logo.xml} width={135} height={38} />
-          </View>
-        </View>
+        <SignInHero />
         {noticeCode ? (
           <SignInNotice code={noticeCode} />
         ) : (
@@ -57,7 +61,13 @@ export function SignInScreen() {
             <AppText color="textSecondary">{t('auth.tagline')}</AppText>
           </Column>
         )}
-        <SignInForm initialEmail={user?.email ?? ''} isSubmitting={isLoading} onSubmit={startSession} />
+        <SignInForm
+          email={email}
+          onEmailChange={setEmail}
+          onForgotPassword={openPasswordReset}
+          isSubmitting={isLoading}
+          onSubmit={startSession}
+        />
         <Row wrap gap="sm" style={styles.register}>
           <AppText variant="label" color="textSecondary">
             {t('auth.tradeOnly')}
@@ -89,13 +99,5 @@ function SignInNotice({ code }: { code: ApiError['code'] }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xxl, gap: spacing.xl },
-  hero: {
-    flexGrow: 1,
-    minHeight: 200,
-    marginHorizontal: -spacing.xxl,
-    paddingHorizontal: spacing.xxl,
-    overflow: 'hidden',
-  },
-  photo: { position: 'absolute', left: 0, top: 0, width: '100%', height: '100%' },
-  register: { justifyContent: 'center', rowGap: 0 },
+  register: { justifyContent: 'center', rowGap: 0, marginTop: -spacing.md },
 });

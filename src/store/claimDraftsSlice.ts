@@ -1,3 +1,45 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { purchasesApi } from '../services/api/purchasesApi';
+import type { ClaimCategory, ClaimResponse } from '../services/api/schema';
+import type { LocalPhoto } from '../services/photoPicker/types';
 
-export const claimDraftsSlice = createSlice({ name: 'claimDrafts', initialState: {}, reducers: {} });
+export interface ClaimDraft {
+  /** The claim's id. Every attempt sends the same one, so a retry stores one claim. */
+  id: string;
+  category: ClaimCategory | '';
+  description: string;
+  photos: LocalPhoto[];
+}
+
+type DraftsByPurchaseId = Record<string, ClaimDraft | undefined>;
+
+function removeSubmittedDraft(drafts: DraftsByPurchaseId, claim: ClaimResponse): void {
+  if (drafts[claim.purchaseId]?.id === claim.id) {
+    delete drafts[claim.purchaseId];
+  }
+}
+
+export const claimDraftsSlice = createSlice({
+  name: 'claimDrafts',
+  initialState: {} as DraftsByPurchaseId,
+  reducers: {
+    claimDraftChanged(drafts, { payload }: PayloadAction<{ purchaseId: string; draft: ClaimDraft }>) {
+      drafts[payload.purchaseId] = payload.draft;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addMatcher(purchasesApi.endpoints.submitClaim.matchFulfilled, (drafts, { payload }) =>
+        removeSubmittedDraft(drafts, payload),
+      )
+      // The list also reveals a claim that was stored although its response was lost.
+      .addMatcher(purchasesApi.endpoints.listClaims.matchFulfilled, (drafts, { payload }) =>
+        payload.items.forEach(claim => removeSubmittedDraft(drafts, claim)),
+      ),
+  selectors: {
+    selectClaimDraft: (drafts, purchaseId: string) => drafts[purchaseId],
+  },
+});
+
+export const { claimDraftChanged } = claimDraftsSlice.actions;
+export const { selectClaimDraft } = claimDraftsSlice.selectors;

@@ -1,27 +1,30 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { SignInRequest } from '../../services/api/schema';
 import { isEmailAddress } from '../../utils/isEmailAddress';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/layout';
 import { TextField } from '../common/TextField';
+import { TextLink } from '../common/TextLink';
+import { EmailField } from './EmailField';
 
 interface Props {
-  initialEmail: string;
+  email: string;
   isSubmitting: boolean;
+  onEmailChange: (email: string) => void;
+  onForgotPassword: () => void;
   onSubmit: (credentials: SignInRequest) => void;
 }
 
-export function SignInForm({ initialEmail, isSubmitting, onSubmit }: Props) {
+export function SignInForm({ email, isSubmitting, onEmailChange, onForgotPassword, onSubmit }: Props) {
   const { t } = useTranslation();
   const passwordRef = useRef<TextInput>(null);
-  const [email, setEmail] = useState(initialEmail);
   const [password, setPassword] = useState('');
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const [isValidationShown, setIsValidationShown] = useState(false);
@@ -35,16 +38,10 @@ export function SignInForm({ initialEmail, isSubmitting, onSubmit }: Props) {
 
   return (
     <Column gap="lg">
-      <TextField
-        label={t('auth.email')}
-        icon={Mail}
+      <EmailField
         value={email}
-        onChangeText={setEmail}
-        error={isValidationShown && !isEmailAddress(email) ? t('auth.invalidEmail') : undefined}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
+        onChangeText={onEmailChange}
+        isValidationShown={isValidationShown}
         returnKeyType="next"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
@@ -70,7 +67,15 @@ export function SignInForm({ initialEmail, isSubmitting, onSubmit }: Props) {
           />
         }
       />
+      <TextLink
+        testID="forgot-password"
+        label={t('auth.forgotPassword')}
+        onPress={onForgotPassword}
+        style={linkStyle}
+      />
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
     </Column>
   );
 }
+
+const linkStyle = { alignSelf: 'flex-end', marginVertical: -spacing.lg + spacing.xxs } as const;

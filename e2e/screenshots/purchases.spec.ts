@@ -1,0 +1,71 @@
+import { expect, signIn, test } from '../support/app';
+import { createBuyer, sendAsBuyer } from '../support/backend';
+import { createDeliveredPurchase } from '../support/purchases';
+import { accounts, captureScreen } from '../support/screenshots';
+
+async function openSeededPurchase(page, status, claimRestriction) {
+  const { items } = await sendAsBuyer(accounts.buyer, 'GET', '/purchases');
+  const purchase = items.find(item => item.status === status && item.claimRestriction === claimRestriction);
+  await signIn(page, accounts.buyer, `/purchases/${purchase.id}`);
+  await expect(page.getByTestId('report-claim')).toBeVisible();
+}
+
+test('purchase list', async ({ page }) => {
+  await signIn(page, accounts.buyer, '/activity?section=purchases');
+  await expect(page.getByTestId('purchase-item').first()).toBeVisible();
+  await captureScreen(page, '12b-activity-purchases');
+});
+
+for (const [name, status, claimRestriction] of [
+  ['13b-purchase-awaiting-payment', 'awaiting_payment', 'not_delivered'],
+  ['13c-purchase-claim-open', 'claim_open', 'claim_open'],
+  ['13d-purchase-claim-period-over', 'delivered', 'period_over'],
+]) {
+  test(name, async ({ page }) => {
+    await openSeededPurchase(page, status, claimRestriction);
+    await captureScreen(page, name);
+  });
+}
+
+test('delivered purchase with a past claim', async ({ page }) => {
+  await openSeededPurchase(page, 'delivered', null);
+  await captureScreen(page, '13-purchase-detail');
+  await page.getByTestId('claim-photo').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, '13e-purchase-past-claim');
+  await page.getByTestId('claim-photo').first().click();
+  await captureScreen(page, '13f-claim-photo');
+});
+
+test('claim form', async ({ page }) => {
+  const buyer = await createBuyer();
+  await signIn(page, buyer, `/purchases/${await createDeliveredPurchase(buyer, 2.5)}`);
+  await page.getByTestId('report-claim').click();
+  await page.evaluate('services.camera.access = "denied"');
+  await page.getByTestId('open-camera').click();
+  await page.getByTestId('submit-claim').click();
+  await captureScreen(page, '14b-claim-form-errors');
+
+  await page.getByRole('combobox').selectOption('damage');
+  await page
+    .getByRole('textbox')
+    .fill('The rear door has a scratch of about 10 cm below the handle. It is not in the damage report.');
+  await page.getByTestId('open-gallery').click();
+  await captureScreen(page, '14-claim-form');
+
+  await page.evaluate('services.camera.access = "granted"');
+  await page.getByTestId('open-camera').click();
+  await page.getByTestId('shutter').click();
+  await captureScreen(page, '14c-camera');
+  await page.getByTestId('close-camera').click();
+
+  const pendingRoute = new Promise(resolve => page.route('**/claims', resolve));
+  await page.getByTestId('submit-claim').click();
+  await captureScreen(page, '14d-claim-uploading');
+  await (
+    await pendingRoute
+  ).fulfill({
+    status: 415,
+    json: { code: 'unsupported_media_type', message: '', fields: [{ field: 'photos.1', message: '' }] },
+  });
+  await captureScreen(page, '14e-claim-photo-refused');
+});

@@ -1,0 +1,101 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { EmailField } from '../components/auth/EmailField';
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { Icon } from '../components/common/Icon';
+import { IconButton } from '../components/common/IconButton';
+import { Column } from '../components/common/layout';
+import { Notice } from '../components/common/Notice';
+import { Screen, ScreenContent } from '../components/common/Screen';
+import { TextLink } from '../components/common/TextLink';
+import { colors, radii, spacing, tones } from '../constants/theme';
+import { getErrorMessage } from '../i18n/labels';
+import { getApiError } from '../services/api/errors';
+import { passwordResetApi } from '../services/api/passwordResetApi';
+import type { Locale } from '../services/api/schema';
+import { isEmailAddress } from '../utils/isEmailAddress';
+
+interface Props {
+  email: string;
+  onEmailChange: (email: string) => void;
+  onClose: () => void;
+}
+
+/** Sign-in shows this in its own place, outside the navigator. */
+export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
+  const { t, i18n } = useTranslation();
+  const [requestReset, { error, isLoading, isSuccess, reset }] =
+    passwordResetApi.useRequestPasswordResetMutation();
+  const [isValidationShown, setIsValidationShown] = useState(false);
+  const { foreground, background } = tones[isSuccess ? 'success' : 'accent'];
+  const errorMessage =
+    getApiError(error).code === 'rate_limited' ? t('auth.reset.rateLimited') : getErrorMessage(error);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function submitForm(): void {
+    setIsValidationShown(true);
+    if (isEmailAddress(email) && !isLoading) {
+      requestReset({ email, locale: i18n.language as Locale });
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenContent contentContainerStyle={styles.content}>
+        <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
+        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
+          <Icon icon={isSuccess ? MailCheck : KeyRound} size={28} color={foreground} />
+        </View>
+        <Column gap="sm" aria-live="polite">
+          <AppText variant="display" role="heading">
+            {t(isSuccess ? 'auth.reset.sentTitle' : 'auth.reset.title')}
+          </AppText>
+          <AppText color="textSecondary">
+            {isSuccess ? t('auth.reset.sentText', { email: email.trim() }) : t('auth.reset.text')}
+          </AppText>
+        </Column>
+        {isSuccess ? (
+          <Column gap="md">
+            <Button label={t('auth.reset.backToSignIn')} onPress={onClose} />
+            <TextLink label={t('auth.reset.resend')} onPress={reset} />
+          </Column>
+        ) : (
+          <>
+            <EmailField
+              value={email}
+              onChangeText={onEmailChange}
+              isValidationShown={isValidationShown}
+              readOnly={isLoading}
+              returnKeyType="send"
+              onSubmitEditing={submitForm}
+            />
+            {error && <Notice tone="danger" message={errorMessage} />}
+            <Button
+              testID="send-reset-link"
+              label={t('auth.reset.submit')}
+              isLoading={isLoading}
+              onPress={submitForm}
+            />
+          </>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xxl, gap: spacing.xl },
+  emblem: { alignSelf: 'flex-start', marginTop: spacing.md, padding: spacing.xl, borderRadius: radii.pill },
+});
