@@ -56,11 +56,7 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
     date: formatLongDate(purchase.wonAt),
   });
   const claimList = (
-    <ClaimList
-      claims={claimsQuery.currentData?.items}
-      hasLoadFailed={claimsQuery.isError}
-      onRetry={refetchClaims}
-    />
+    <ClaimList claims={claimsQuery.currentData?.items} error={claimsQuery.error} onRetry={refetchClaims} />
   );
   const hasOpenClaim = purchase.status === 'claim_open';
   return (

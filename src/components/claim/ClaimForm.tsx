@@ -28,7 +28,8 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
   const { t } = useTranslation();
   const { formatEur, formatLongDate } = useFormatters();
   const isOnline = useIsOnline();
-  const unavailableReason = useClaimRestriction(purchase) ?? (isOnline ? undefined : t('claims.offline'));
+  const restrictionText = useClaimRestriction(purchase);
+  const unavailableReason = restrictionText ?? (isOnline ? undefined : t('claims.offline'));
   const { draft, updateDraft, addPhotos, removePhoto } = useClaimDraft(purchase.id);
   const { submitClaim, cancelUpload, clearFailure, failure, uploadProgress } = useSubmitClaim(purchase.id);
   const [isValidationShown, setIsValidationShown] = useState(false);
@@ -37,6 +38,8 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
 
   const length = countCharacters(draft.description);
   const isTooShort = length < MIN_DESCRIPTION_LENGTH;
+  const isDescriptionValid = !isTooShort && length <= MAX_DESCRIPTION_LENGTH;
+  const hasFieldError = isValidationShown && !(draft.category && isDescriptionValid);
   const minimumText = t('claims.minimumLength', { count: MIN_DESCRIPTION_LENGTH });
   const subtitle =
     purchase.deliveredAt &&
@@ -47,7 +50,7 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
 
   function submitForm(): void {
     setIsValidationShown(true);
-    if (isTooShort || length > MAX_DESCRIPTION_LENGTH) {
+    if (!isDescriptionValid) {
       descriptionRef.current?.focus();
       return;
     }
@@ -104,10 +107,12 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
           <UploadProgress progress={uploadProgress} onCancel={cancelUpload} />
         ) : (
           <>
-            {failure && !unavailableReason ? (
+            {failure && !restrictionText ? (
               <Notice tone="danger" title={t('claims.failedTitle')} message={failure.message} />
             ) : (
-              <FooterNote text={unavailableReason ?? t('claims.oneAtATime')} />
+              <FooterNote
+                text={unavailableReason ?? t(hasFieldError ? 'claims.incomplete' : 'claims.oneAtATime')}
+              />
             )}
             <Button
               testID="submit-claim"

@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import type { ClaimResponse } from '../../services/api/schema';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { SectionHeader } from '../common/headers';
 import { Column } from '../common/layout';
-import { Notice } from '../common/Notice';
-import { TextLink } from '../common/TextLink';
 import { ClaimCard } from './ClaimCard';
 
 interface Props {
   claims: ClaimResponse[] | undefined;
-  hasLoadFailed: boolean;
+  error: unknown;
   onRetry: () => void;
 }
 
-export function ClaimList({ claims, hasLoadFailed, onRetry }: Props) {
+export function ClaimList({ claims, error, onRetry }: Props) {
   const { t } = useTranslation();
-  if (!claims && hasLoadFailed) {
-    return (
-      <Notice tone="warning" message={t('claims.loadFailed')}>
-        <TextLink label={t('common.retry')} onPress={() => onRetry()} style={linkStyle} />
-      </Notice>
-    );
+  if (!claims && error) {
+    return <ErrorNotice error={error} onRetry={onRetry} />;
   }
   if (!claims?.length) {
     return null;
@@ -33,5 +28,3 @@ export function ClaimList({ claims, hasLoadFailed, onRetry }: Props) {
     </Column>
   );
 }
-
-const linkStyle = { alignSelf: 'flex-start' } as const;

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { buildAuthorizationHeaders } from '../../services/api/httpClient';
 import { useAppSelector } from '../../store/hooks';
 import { Photo } from '../common/Photo';
 
@@ -7,6 +8,6 @@ export function ClaimPhoto(props: ComponentProps<typeof Photo>) {
   const accessToken = useAppSelector(state => state.session.accessToken);
   // The key loads the photo again after a new sign-in.
   return (
-    accessToken && <Photo key={accessToken} headers={{ Authorization: `Bearer ${accessToken}` }} {...props} />
+    accessToken && <Photo key={accessToken} headers={buildAuthorizationHeaders(accessToken)} {...props} />
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser } from '../../../dev/fakes/records';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
@@ -43,4 +44,10 @@ test('sends no request for an incomplete e-mail address', async () => {
   const { api } = await renderApp({ user: null });
   await submitCredentials('jonas');
   expect(api.findRequests('post', '/auth/sign-in')).toHaveLength(0);
+});
+
+test('opens the operator website for registration', async () => {
+  const { services } = await renderApp({ user: null });
+  fireEvent.press(screen.getByRole('link', { name: 'Register your company' }));
+  expect(Linking.openURL).toHaveBeenCalledWith(services.websiteUrl);
 });

@@ -1,6 +1,7 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import type { ViewfinderProps } from './types';
 
 export function NativeViewfinder({ ref, onReady, onError }: ViewfinderProps) {
@@ -10,12 +11,7 @@ export function NativeViewfinder({ ref, onReady, onError }: ViewfinderProps) {
     targetResolution: CommonResolutions.QHD_4_3,
     quality: 0.8,
   });
-  const [isInForeground, setIsInForeground] = useState(true);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => setIsInForeground(state === 'active'));
-    return () => subscription.remove();
-  }, []);
+  const isInForeground = useIsInForeground();
 
   useImperativeHandle(ref, () => ({
     async capturePhoto({ isFlashOn }) {

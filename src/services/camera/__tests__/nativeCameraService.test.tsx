@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AppState } from 'react-native';
 import { Camera, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import { setAppState } from '../../../../dev/testing/device';
 import { createNativeCameraService } from '../nativeCameraService';
 
 jest.mock('react-native-vision-camera', () => ({
@@ -48,6 +48,6 @@ test('reports the flash once the session has started', () => {
 
 test('releases the camera in the background', () => {
   render(<Viewfinder />);
-  act(() => AppState.addEventListener.mock.lastCall[1]('background'));
+  act(() => setAppState('background'));
   expect(getCameraProps().isActive).toBe(false);
 });
