@@ -4,35 +4,41 @@ import Cog from 'lucide-react-native/icons/cog';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Palette from 'lucide-react-native/icons/palette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLabel } from '../../i18n/labels';
-import type { VehicleDetail } from '../../services/api/schema';
+import type { VehicleCard, VehicleDetail } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 
-export function SpecificationGrid({ vehicle }: { vehicle: VehicleDetail }) {
+const MISSING_VALUE = '–';
+
+export function SpecificationGrid({ card, detail }: { card: VehicleCard; detail?: VehicleDetail }) {
   const { t } = useTranslation();
   const { formatKm, formatRegistration } = useFormatters();
   const cells = [
-    { icon: Calendar, label: t('vehicle.registered'), value: formatRegistration(vehicle.firstRegistration) },
-    { icon: Fuel, label: t('vehicle.fuel'), value: t(`common.fuel.${vehicle.fuel}`) },
-    { icon: Cog, label: t('vehicle.gearbox'), value: t(`common.gearbox.${vehicle.gearbox}`) },
-    { icon: Zap, label: t('vehicle.power'), value: `${vehicle.powerKw} kW` },
-    { icon: Car, label: t('vehicle.body'), value: getLabel('bodyType', vehicle.bodyType) },
-    { icon: Palette, label: t('vehicle.colour'), value: getLabel('colour', vehicle.colour) },
+    { icon: Calendar, label: t('vehicle.registered'), value: formatRegistration(card.firstRegistration) },
+    { icon: Fuel, label: t('vehicle.fuel'), value: t(`common.fuel.${card.fuel}`) },
+    { icon: Cog, label: t('vehicle.gearbox'), value: t(`common.gearbox.${card.gearbox}`) },
+    { icon: Zap, label: t('vehicle.power'), value: detail && `${detail.powerKw} kW` },
+    { icon: Car, label: t('vehicle.body'), value: getLabel('bodyType', card.bodyType) },
+    { icon: Palette, label: t('vehicle.colour'), value: detail && getLabel('colour', detail.colour) },
   ];
   return (
     <Card isFlush>
       <Row spread wrap style={styles.mileage}>
-        <AppText variant="numberMedium">{formatKm(vehicle.mileageKm)}</AppText>
-        {vehicle.mileageGuaranteed && (
+        <AppText variant="numberMedium">{formatKm(card.mileageKm)}</AppText>
+        {detail?.mileageGuaranteed === false && (
+          <Badge tone="warning" icon={ShieldOff} label={t('vehicle.mileageNotGuaranteed')} />
+        )}
+        {detail?.mileageGuaranteed && (
           <Badge tone="success" icon={ShieldCheck} label={t('vehicle.guaranteedMileage')} />
         )}
       </Row>
@@ -45,7 +51,7 @@ export function SpecificationGrid({ vehicle }: { vehicle: VehicleDetail }) {
                 {label}
               </AppText>
             </Row>
-            <AppText variant="bodyStrong">{value}</AppText>
+            <AppText variant="bodyStrong">{value ?? MISSING_VALUE}</AppText>
           </Column>
         ))}
       </View>
@@ -54,11 +60,13 @@ export function SpecificationGrid({ vehicle }: { vehicle: VehicleDetail }) {
 }
 
 const styles = StyleSheet.create({
-  mileage: { padding: spacing.lg },
+  mileage: { minHeight: 50, padding: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
   cell: {
     width: '33.33%',
-    padding: spacing.lg,
+    paddingVertical: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
     borderTopWidth: 1,
     borderLeftWidth: 1,
     borderColor: colors.border,

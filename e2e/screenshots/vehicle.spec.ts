@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { expect, signIn, test } from '../support/app';
+import { createAuction, createBuyer, createLot, submitBid, upsertCompany } from '../support/backend';
+import { accounts, captureScreen } from '../support/screenshots';
+import { openVehicleSection } from '../support/vehicle';
+
+const MAINTENANCE_ENTRIES = [
+  ['2022-03-10', 15_200, 'Service, oil and filters'],
+  ['2023-03-21', 30_850, 'Inspection, brake fluid'],
+  ['2024-04-02', 47_100, 'Service, oil and filters'],
+  ['2025-04-14', 61_350, 'Service, gearbox oil'],
+  ['2026-09-08', 79_800, 'Inspection, front brake pads'],
+].map(([date, mileageKm, description]) => ({ date, mileageKm, description, workshopType: 'main_dealer' }));
+
+const DAMAGE_REPORT = [
+  { area: 'bonnet', kind: 'stone_chips', severity: 'light', description: '' },
+  {
+    area: 'rear_left_door',
+    kind: 'scratch',
+    severity: 'light',
+    description: '6 cm, clear coat only',
+    photoUrl: '/sample-photos/estate-blue-damage_scratch.webp',
+  },
+  { area: 'Rear bumper', kind: 'Dent', severity: 'Medium', description: '3 cm, right corner' },
+];
+
+async function openDocumentedLot(page: Page): Promise<void> {
+  const lotId = await createLot(
+    { startPriceEur: 13_600, maintenanceEntries: MAINTENANCE_ENTRIES, damageReport: DAMAGE_REPORT },
+    await createAuction({ title: 'Utrecht Lease Returns' }),
+  );
+  const polishRival = await createBuyer({ companyId: await upsertCompany(undefined, { country: 'PL' }) });
+  const bidders = [
+    accounts.rival,
+    accounts.colleague,
+    polishRival,
+    accounts.rival,
+    accounts.buyer,
+    polishRival,
+  ];
+  for (const [index, bidder] of bidders.entries()) {
+    await submitBid(bidder, lotId, 13_700 + 100 * index);
+  }
+  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await expect(page.getByTestId('bid-history')).toBeVisible();
+}
+
+test('vehicle detail', async ({ page }) => {
+  await openDocumentedLot(page);
+  await captureScreen(page, '07-vehicle-detail');
+  await openVehicleSection(page, 1);
+  await captureScreen(page, '08-vehicle-history');
+  await openVehicleSection(page, 2);
+  await captureScreen(page, '08-vehicle-damage');
+  await openVehicleSection(page, 3);
+  await captureScreen(page, '08b-vehicle-bids');
+  await openVehicleSection(page, 4);
+  await captureScreen(page, '08b-vehicle-transport');
+});
+
+test('vehicle detail offline', async ({ page, context }) => {
+  await openDocumentedLot(page);
+  await context.setOffline(true);
+  await captureScreen(page, '19-offline-vehicle-detail');
+});
+
+test('gallery', async ({ page }) => {
+  await openDocumentedLot(page);
+  await page.getByTestId('photo-pager').click();
+  await captureScreen(page, '07-gallery');
+  await page.getByRole('tab').last().click();
+  await captureScreen(page, '07-gallery-damage');
+});
+
+test('vehicle with long names and no documentation', async ({ page }) => {
+  const lotId = await createLot(
+    {
+      make: 'Mercedes-Benz',
+      model: 'Sprinter Kastenwagen Hochdach Extralang Allradantrieb',
+      variant: '319 CDI 4MATIC 9G-TRONIC Select with refrigerated body and tail lift',
+      colour: 'Selenitgraumetallic',
+      mileageGuaranteed: false,
+      photoUrls: [],
+    },
+    await createAuction({ title: 'Rheinland-Pfalz Municipal and Commercial Fleet Clearance' }),
+  );
+  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await captureScreen(page, '07-vehicle-long-names');
+  await openVehicleSection(page, 1);
+  await captureScreen(page, '08-vehicle-no-history');
+});
+
+test('unknown vehicle', async ({ page }) => {
+  await signIn(page, accounts.buyer, `/vehicles/${randomUUID()}`);
+  await captureScreen(page, '07-vehicle-not-found');
+});

@@ -1,0 +1,28 @@
+import { t } from 'i18next';
+import snakeCase from 'lodash-es/snakeCase';
+import type vehicleStrings from '../../i18n/en/vehicle.json';
+import type { DamageItem } from '../../services/api/schema';
+
+type Vocabularies = typeof vehicleStrings.vocabulary;
+export type DamageArea = keyof Vocabularies['area'];
+
+/** Ignores case, separators and word order: `Left rear door` equals `rear_left_door`. */
+function normalizeTerm(text: string): string {
+  return snakeCase(text).split('_').sort().join('_');
+}
+
+/** Returns the entry of `table` whose key is the term that the operator sent as `text`. */
+export function findByTerm<Value>(table: Record<string, Value>, text: string): Value | undefined {
+  const term = normalizeTerm(text);
+  return Object.entries(table).find(([key]) => normalizeTerm(key) === term)?.[1];
+}
+
+/** Translates a known term. Any other text is returned unchanged. */
+export function translateTerm(vocabulary: keyof Vocabularies, text: string): string {
+  return findByTerm<string>(t(`vehicle.vocabulary.${vocabulary}`, { returnObjects: true }), text) ?? text;
+}
+
+/** `Scratch · Light` */
+export function formatDamageSummary({ kind, severity }: DamageItem): string {
+  return `${translateTerm('kind', kind)} · ${translateTerm('severity', severity)}`;
+}
