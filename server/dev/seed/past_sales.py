@@ -92,7 +92,7 @@ async def insert_bids(connection: AsyncConnection, auction_ids: list[UUID]) -> N
     is_winner = company_id == Vehicle.leading_company_id
     await connection.execute(
         insert(Bid).from_select(
-            ["id", "vehicle_id", "company_id", "user_id", "amount_eur", "placed_at", "state"],
+            ["id", "vehicle_id", "company_id", "user_id", "amount_eur", "placed_at", "state", "lot_ended_at"],
             select(
                 func.gen_random_uuid(),
                 Vehicle.id,
@@ -101,6 +101,7 @@ async def insert_bids(connection: AsyncConnection, auction_ids: list[UUID]) -> N
                 cast(bids.c.value["amount_eur"], Integer),
                 Vehicle.lot_ends_at - case((is_winner, timedelta(minutes=9)), else_=timedelta(hours=3)),
                 case((is_winner, BidState.WON.value), else_=BidState.LOST.value),
+                Vehicle.lot_ends_at,
             )
             .join_from(Vehicle, bids, true())
             .where(Vehicle.auction_id.in_(auction_ids)),

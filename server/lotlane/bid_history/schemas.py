@@ -13,6 +13,7 @@ class BidderRelation(StrEnum):
 
 class BidHistoryEntry(Schema):
     amount_eur: int
+    # In whole minutes, because the exact time would reveal an automatic answer to the preceding bid.
     placed_at: datetime
     bidder_relation: BidderRelation
     # Counts the companies of this lot in the order of their first bid.
@@ -20,6 +21,8 @@ class BidHistoryEntry(Schema):
     bidder_country: str
     # Set only for a colleague's bid, and only for an administrator.
     colleague_name: str | None
+    # Always false for a rival's bid, because true would reveal that the rival has a proxy bid.
+    is_automatic: bool
 
 
 class BidHistoryPage(Page[BidHistoryEntry]):

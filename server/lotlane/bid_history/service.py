@@ -30,6 +30,7 @@ def select_accepted_bids(vehicle_id: UUID) -> Select[*tuple[Any, ...]]:
         select(
             Bid.amount_eur,
             Bid.placed_at,
+            Bid.is_automatic,
             Bid.user_id,
             Bid.company_id,
             bidders.c.number.label("bidder_number"),
@@ -53,11 +54,12 @@ def build_history_entry(buyer: Buyer, bid: Row[*tuple[Any, ...]]) -> BidHistoryE
     relation = get_bidder_relation(buyer, bid.company_id, bid.user_id)
     return BidHistoryEntry(
         amount_eur=bid.amount_eur,
-        placed_at=bid.placed_at,
+        placed_at=bid.placed_at.replace(second=0, microsecond=0),
         bidder_relation=relation,
         bidder_number=bid.bidder_number,
         bidder_country=bid.country,
         colleague_name=bid.user_name if relation == BidderRelation.COLLEAGUE and buyer.is_admin else None,
+        is_automatic=bid.is_automatic and relation != BidderRelation.RIVAL,
     )
 
 

@@ -48,13 +48,14 @@ async def test_administrator_sees_only_number_and_country_of_rival(factory):
 
     [entry] = (await administrator.get_json(f"/vehicles/{vehicle_id}/bid-history"))["items"]
 
-    del entry["placedAt"]
+    assert entry.pop("placedAt").endswith(":00Z")
     assert entry == {
         "amountEur": 8000,
         "bidderRelation": "rival",
         "bidderNumber": 1,
         "bidderCountry": "PL",
         "colleagueName": None,
+        "isAutomatic": False,
     }
 
 
@@ -72,6 +73,15 @@ async def test_only_administrator_sees_which_colleague_bid(factory, is_admin, ex
     vehicle_id = await create_lot_with_bids(factory, [colleague])
 
     assert await list_history_values(viewer, vehicle_id, "colleagueName") == [expected_name]
+
+
+async def test_automatic_bid_is_marked_only_for_its_company(factory, buyer, rival):
+    vehicle_id = await create_lot_with_bids(factory, [buyer])
+    (await buyer.put(f"/vehicles/{vehicle_id}/proxy-bid", json={"amountEur": 9000})).raise_for_status()
+    await rival.submit_bid(vehicle_id, 8100)
+
+    assert await list_history_values(buyer, vehicle_id, "isAutomatic") == [True, False, False]
+    assert await list_history_values(rival, vehicle_id, "isAutomatic") == [False, False, False]
 
 
 async def test_history_of_unknown_vehicle_is_not_found(buyer):

@@ -38,6 +38,11 @@ export function BidHistoryRow({ entry, lot }: Props) {
           <AppText variant="bodyStrong" color={entry.bidderRelation === 'rival' ? 'textPrimary' : 'accent'}>
             {getBidderName(t, entry)}
           </AppText>
+          {entry.isAutomatic && (
+            <AppText variant="captionSmall" color="textTertiary">
+              {t('vehicle.bids.automatic')}
+            </AppText>
+          )}
         </Column>
         <BidRankBadge entry={entry} lot={lot} />
       </Row>

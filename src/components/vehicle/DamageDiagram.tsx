@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { colors, fonts } from '../../constants/theme';
-import type { DamageItem } from '../../services/api/schema';
+import type { DamageItemOutput } from '../../services/api/schema';
 import { calculateDamageMarkers, DIAGRAM_SIZE, MARKER_SIZE } from './damagePositions';
 
 const BODY = 'M52 7C34 7 21 12 20 30L19 140C19 160 26 169 52 169S85 160 85 140L84 30C83 12 70 7 52 7Z';
@@ -20,7 +20,7 @@ const WHEELS = [
   { x: 83, y: 122 },
 ];
 
-export function DamageDiagram({ report }: { report: DamageItem[] }) {
+export function DamageDiagram({ report }: { report: DamageItemOutput[] }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('vehicle.damage.diagram')}>

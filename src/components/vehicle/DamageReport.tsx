@@ -6,7 +6,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import type { DamageItem, VehicleDetail } from '../../services/api/schema';
+import type { DamageItemOutput, VehicleDetail } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -72,7 +72,7 @@ export function DamageReport({ vehicle }: { vehicle: VehicleDetail }) {
 }
 
 interface RowProps {
-  item: DamageItem;
+  item: DamageItemOutput;
   number: number;
   onOpenPhoto: (photoUrl: string) => void;
 }

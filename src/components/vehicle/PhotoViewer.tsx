@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useBottomInset } from '../../navigation/useBottomInset';
-import type { DamageItem, VehicleCard } from '../../services/api/schema';
+import type { DamageItemOutput, VehicleCard } from '../../services/api/schema';
 import { getVehicleName } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
 import { StackHeader } from '../common/headers';
@@ -21,7 +21,7 @@ import { ZOOM_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 
 interface Props {
   vehicle: VehicleCard;
-  damageReport: DamageItem[];
+  damageReport: DamageItemOutput[];
   initialIndex: number;
 }
 
@@ -88,7 +88,7 @@ export function PhotoViewer({ vehicle, damageReport, initialIndex }: Props) {
   );
 }
 
-function PhotoCaption({ damages }: { damages: DamageItem[] }) {
+function PhotoCaption({ damages }: { damages: DamageItemOutput[] }) {
   const { t } = useTranslation();
   return (
     <Column gap="xs" style={styles.caption}>

@@ -1,4 +1,4 @@
-import type { DamageItem } from '../../services/api/schema';
+import type { DamageItemOutput } from '../../services/api/schema';
 import { findByTerm, type DamageArea } from './vocabulary';
 
 export const DIAGRAM_SIZE = { width: 104, height: 176 };
@@ -45,7 +45,7 @@ export interface DamageMarker {
 }
 
 /** An item with an unknown area gets no marker. One that would cover another moves aside. */
-export function calculateDamageMarkers(report: DamageItem[]): DamageMarker[] {
+export function calculateDamageMarkers(report: DamageItemOutput[]): DamageMarker[] {
   const markers: DamageMarker[] = [];
   report.forEach(({ area }, index) => {
     const position = findByTerm(AREA_POSITIONS, area);

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import snakeCase from 'lodash-es/snakeCase';
 import type vehicleStrings from '../../i18n/en/vehicle.json';
-import type { DamageItem } from '../../services/api/schema';
+import type { DamageItemOutput } from '../../services/api/schema';
 
 type Vocabularies = typeof vehicleStrings.vocabulary;
 export type DamageArea = keyof Vocabularies['area'];
@@ -23,6 +23,6 @@ export function translateTerm(vocabulary: keyof Vocabularies, text: string): str
 }
 
 /** `Scratch · Light` */
-export function formatDamageSummary({ kind, severity }: DamageItem): string {
+export function formatDamageSummary({ kind, severity }: DamageItemOutput): string {
   return `${translateTerm('kind', kind)} · ${translateTerm('severity', severity)}`;
 }
