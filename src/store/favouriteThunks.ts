@@ -42,9 +42,11 @@ function synchronizeFavourite(id: string, initialServerValue: boolean): AppThunk
 
     dispatch(favouriteChanged({ id, isFavourite: serverValue, confirmedAtMs: Date.now() }));
     dispatch(api.util.invalidateTags(['Favourites']));
-    if (serverValue) {
-      // Caches the details, so that a saved vehicle opens offline.
-      dispatch(vehiclesApi.endpoints.getVehicle.initiate(id, { subscribe: false }));
+    if (serverValue !== initialServerValue) {
+      // Updates the offline cache, also while no screen shows the list or the vehicle.
+      const options = { subscribe: false, forceRefetch: true };
+      dispatch(favouritesApi.endpoints.listFavourites.initiate(undefined, options));
+      dispatch(vehiclesApi.endpoints.getVehicle.initiate(id, options));
     }
   };
 }

@@ -12,6 +12,8 @@ class BidderRelation(StrEnum):
 
 
 class BidHistoryEntry(Schema):
+    # Unique within the lot. It is not the id of the bid, which stays private to its company.
+    id: str
     amount_eur: int
     # In whole minutes, because the exact time would reveal an automatic answer to the preceding bid.
     placed_at: datetime

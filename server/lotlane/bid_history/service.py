@@ -53,6 +53,7 @@ def get_bidder_relation(buyer: Buyer, company_id: UUID, user_id: UUID) -> Bidder
 def build_history_entry(buyer: Buyer, bid: Row[*tuple[Any, ...]]) -> BidHistoryEntry:
     relation = get_bidder_relation(buyer, bid.company_id, bid.user_id)
     return BidHistoryEntry(
+        id=str(bid.amount_eur),
         amount_eur=bid.amount_eur,
         placed_at=bid.placed_at.replace(second=0, microsecond=0),
         bidder_relation=relation,

@@ -50,6 +50,7 @@ async def test_administrator_sees_only_number_and_country_of_rival(factory):
 
     assert entry.pop("placedAt").endswith(":00Z")
     assert entry == {
+        "id": "8000",
         "amountEur": 8000,
         "bidderRelation": "rival",
         "bidderNumber": 1,

@@ -18,12 +18,13 @@ import { VehicleCardLayout } from '../vehicle/VehicleCardLayout';
 
 interface Props {
   vehicle: VehicleCard;
+  isLinkDisabled: boolean;
   onRemoved: (vehicle: VehicleCard) => void;
 }
 
-export function FavouriteCard({ vehicle, onRemoved }: Props) {
+export function FavouriteCard({ vehicle, isLinkDisabled, onRemoved }: Props) {
   const lot = useLiveLot(vehicle);
-  const layoutProps = { vehicle, onFavouriteRemoved: onRemoved };
+  const layoutProps = { vehicle, isLinkDisabled, onFavouriteRemoved: onRemoved };
   if (lot.status === 'open') {
     return <VehicleCardLayout {...layoutProps} footer={<LotPriceRow vehicle={vehicle} />} />;
   }

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,10 +20,16 @@ interface Props {
   onRemoved: (vehicle: VehicleCard) => void;
 }
 
-export const FavouriteListItem = memo(function FavouriteListItemView({ vehicle, onRemoved }: Props) {
+export const FavouriteListItem = memo(function FavouriteListItemView(props: Props) {
+  // The list reuses this component for other vehicles, which must not inherit an open action.
+  return <SwipeableFavourite key={props.vehicle.id} {...props} />;
+});
+
+function SwipeableFavourite({ vehicle, onRemoved }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function removeFavourite(): void {
     dispatch(setFavourite(vehicle, false));
@@ -51,17 +57,17 @@ export const FavouriteListItem = memo(function FavouriteListItemView({ vehicle, 
 
   return (
     <ReanimatedSwipeable
-      // The list reuses this component for other vehicles, which must not inherit an open action.
-      key={vehicle.id}
-      enabled={isOnline}
+      enabled={isOnline || isSwiped}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={renderRemoveAction}
       containerStyle={styles.container}
     >
-      <FavouriteCard vehicle={vehicle} onRemoved={onRemoved} />
+      <FavouriteCard vehicle={vehicle} isLinkDisabled={isSwiped} onRemoved={onRemoved} />
     </ReanimatedSwipeable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },

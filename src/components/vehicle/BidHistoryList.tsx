@@ -72,7 +72,7 @@ export function BidHistoryList({ vehicle }: { vehicle: VehicleCard }) {
       {visibleEntries.length > 0 && (
         <Card testID="bid-history" style={styles.card}>
           {visibleEntries.map((entry, index) => (
-            <Fragment key={entry.amountEur}>
+            <Fragment key={entry.id}>
               {index > 0 && <Divider />}
               <BidHistoryRow entry={entry} lot={lot} />
             </Fragment>

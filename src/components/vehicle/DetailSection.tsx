@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, tones, type Tone } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/headers';
-import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
+import { IconTile } from '../transport/IconTile';
 
 interface Props {
   title: string;
@@ -19,7 +19,7 @@ interface Props {
 
 export function DetailSection({ title, note, action, children }: Props) {
   return (
-    <Column gap="xs" style={styles.section}>
+    <Column style={styles.section}>
       <SectionHeader title={title}>
         {note && (
           <AppText variant="caption" color="textSecondary" align="right">
@@ -42,13 +42,10 @@ interface MessageProps {
 
 /** The content of a section that has nothing to list. */
 export function SectionMessage({ icon, tone = 'neutral', title, message }: MessageProps) {
-  const { foreground, background } = tones[tone];
   return (
     <Card>
       <Row gap="lg">
-        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
-          <Icon icon={icon} size={20} color={foreground} />
-        </View>
+        <IconTile icon={icon} tone={tone} />
         <Column fill gap="xxs">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -62,11 +59,4 @@ export function SectionMessage({ icon, tone = 'neutral', title, message }: Messa
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.md },
-  emblem: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.thumbnail,
-  },
 });

@@ -19,7 +19,7 @@ export function LotPriceRow({ vehicle }: { vehicle: VehicleCard }) {
   const lot = useLiveLot(vehicle);
   return (
     <Row wrap gap="xs" style={styles.row}>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.price}>
         <Column>
           {lot.currentBidEur === null && (
             <AppText variant="captionSmall" color="textTertiary">
@@ -44,5 +44,6 @@ export function LotPriceRow({ vehicle }: { vehicle: VehicleCard }) {
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.md, paddingLeft: spacing.xs },
+  price: { flexShrink: 1 },
   badges: { marginLeft: 'auto', flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -21,6 +21,7 @@ interface Props {
   vehicle: VehicleCard;
   showLotNumber?: boolean;
   isDimmed?: boolean;
+  isLinkDisabled?: boolean;
   /** Part of the link, so it must hold no control. */
   footer?: ReactNode;
   /** Controls below the link. */
@@ -33,6 +34,7 @@ export function VehicleCardLayout({
   vehicle,
   showLotNumber,
   isDimmed,
+  isLinkDisabled,
   footer,
   actions,
   onFavouriteRemoved,
@@ -47,6 +49,7 @@ export function VehicleCardLayout({
     <View style={[cardStyles.surface, isDimmed && styles.dimmedCard]}>
       <Touchable
         role="link"
+        disabled={isLinkDisabled}
         onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
         style={[cardStyles.photoPadding, !footer && styles.linkWithoutFooter]}
       >

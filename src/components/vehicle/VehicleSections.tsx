@@ -82,7 +82,7 @@ export const VehicleSections = memo(function VehicleSectionsView({
       </>
     ),
     transport: (
-      <Column gap="xs" style={[styles.lastSection, { minHeight: lastSectionMinHeight }]}>
+      <Column style={[styles.lastSection, { minHeight: lastSectionMinHeight }]}>
         <TransportSection vehicle={card} />
       </Column>
     ),

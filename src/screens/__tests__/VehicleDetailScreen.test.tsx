@@ -15,6 +15,7 @@ const STATISTICS = {
 
 function buildBid(amountEur, overrides = {}) {
   return {
+    id: String(amountEur),
     amountEur,
     placedAt: formatTimeFromNow(-60),
     bidderRelation: 'rival',

@@ -19,8 +19,8 @@ export const favouritesApi = api.injectEndpoints({
           return { error };
         }
         const page = data as FavouritePage;
-        // A sign-out aborts the query.
-        if (!signal.aborted) {
+        // A later page can come from the cache, and a sign-out aborts the query.
+        if (pageParam === null && !signal.aborted) {
           dispatch(favouritesReceived({ vehicles: page.items, requestedAtMs }));
         }
         return { data: page };
