@@ -29,11 +29,11 @@ module.exports = mergeConfig(phoneConfig, {
     unstable_conditionNames: ['browser'],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
-        // zod's ES modules use `export * as`, which React Native's Babel preset cannot transform.
         {
           ...context,
           preferNativePlatform: false,
-          isESMImport: context.isESMImport && !moduleName.startsWith('zod'),
+          // As on the phone: zod's `module` build has syntax that React Native's Babel preset rejects.
+          mainFields: moduleName === 'zod/mini' ? ['main'] : context.mainFields,
         },
         WEB_MODULES[moduleName] ?? moduleName,
         platform,
