@@ -12,6 +12,7 @@ from lotlane.auction_overview.router import router as auction_overview_router
 from lotlane.bidding.router import router as bidding_router
 from lotlane.bookings.router import router as bookings_router
 from lotlane.claims.router import router as claims_router
+from lotlane.core.body_limit import BodyLimitMiddleware
 from lotlane.core.context import create_context
 from lotlane.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from lotlane.core.health import router as health_router
@@ -20,6 +21,7 @@ from lotlane.core.mail import Mailer
 from lotlane.core.settings import Settings, load_settings
 from lotlane.favourites.router import router as favourites_router
 from lotlane.feedback.router import router as feedback_router
+from lotlane.operator.metrics_router import router as metrics_router
 from lotlane.operator.router import router as operator_router
 from lotlane.operator.settlement_router import router as settlement_router
 from lotlane.operator.tariffs_router import router as tariffs_router
@@ -62,6 +64,7 @@ ROUTERS = [
     tariffs_router,
     transport_orders_router,
     withdrawal_router,
+    metrics_router,
     health_router,
 ]
 
@@ -83,6 +86,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = create_context(settings, mailer, API_STATEMENT_TIMEOUT_SEC)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

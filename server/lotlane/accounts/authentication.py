@@ -12,7 +12,9 @@ from lotlane.accounts.models import Company, CompanyStatus, User, UserSession
 from lotlane.accounts.tokens import InvalidTokenError, decode_session_id
 from lotlane.core.context import AppContext, Context
 from lotlane.core.errors import ApiError, ErrorCode
+from lotlane.core.rate_limits import SessionRequestLimit
 
+SESSION_REQUEST_LIMIT = SessionRequestLimit(max_request_count=2000, window_sec=10)
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
@@ -68,7 +70,9 @@ async def load_buyer(context: AppContext, session_id: UUID) -> Buyer:
 async def get_session_id(context: Context, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise InvalidTokenError
-    return decode_session_id(context.settings, credentials.credentials)
+    session_id = decode_session_id(context.settings, credentials.credentials)
+    SESSION_REQUEST_LIMIT.count_request(session_id)
+    return session_id
 
 
 # The token's signature is verified, but its session and company are not yet checked.

@@ -8,6 +8,8 @@ import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from lotlane.core.metrics import REQUEST_DURATION
+
 logger = structlog.get_logger()
 
 
@@ -52,11 +54,13 @@ class RequestLogMiddleware:
             try:
                 return await self.app(scope, receive, send_with_request_id)
             finally:
-                duration_ms = round((time.perf_counter() - started_at) * 1000, 1)
+                duration_sec = time.perf_counter() - started_at
+                operation = scope["route"].name if "route" in scope else "unknown"
+                REQUEST_DURATION.labels(operation, status).observe(duration_sec)
                 logger.info(
                     "request",
                     method=scope["method"],
                     path=scope["path"],
                     status=status,
-                    duration_ms=duration_ms,
+                    duration_ms=round(duration_sec * 1000, 1),
                 )

@@ -1,6 +1,9 @@
-"""Attempt counters in Redis. They admit every attempt while Redis is unavailable."""
+"""Rate limits: on attempts across all processes, and on a session's requests within one process."""
 
 import hashlib
+import time
+from collections import Counter
+from collections.abc import Hashable
 from dataclasses import dataclass
 
 import structlog
@@ -12,8 +15,40 @@ from lotlane.core.errors import ApiError, ErrorCode
 logger = structlog.get_logger()
 
 
+class RateLimitedError(ApiError):
+    def __init__(self, name: str, max_count: int, window_sec: int, remaining_sec: float) -> None:
+        super().__init__(
+            ErrorCode.RATE_LIMITED,
+            f"The limit of {name} is {max_count} in {window_sec} s",
+            {"Retry-After": str(max(round(remaining_sec), 1))},
+        )
+
+
+class SessionRequestLimit:
+    """Counts in memory, so that it adds no round trip to a bid."""
+
+    def __init__(self, max_request_count: int, window_sec: int) -> None:
+        self._max_request_count = max_request_count
+        self._window_sec = window_sec
+        self._window_ends_at = 0.0
+        self._request_counts: Counter[Hashable] = Counter()
+
+    def count_request(self, session_id: Hashable) -> None:
+        now = time.monotonic()
+        if now >= self._window_ends_at:
+            self._request_counts.clear()
+            self._window_ends_at = now + self._window_sec
+        self._request_counts[session_id] += 1
+        if self._request_counts[session_id] > self._max_request_count:
+            raise RateLimitedError(
+                "requests", self._max_request_count, self._window_sec, self._window_ends_at - now
+            )
+
+
 @dataclass(frozen=True)
 class RateLimit:
+    """Counts in Redis, and admits every attempt while Redis is unavailable."""
+
     name: str
     max_attempt_count: int
     window_sec: int
@@ -31,11 +66,7 @@ class RateLimit:
             logger.warning("rate_limit_not_counted", name=self.name)
             return
         if attempt_count > self.max_attempt_count:
-            raise ApiError(
-                ErrorCode.RATE_LIMITED,
-                f"{self.name} allows {self.max_attempt_count} attempts in {self.window_sec} s",
-                {"Retry-After": str(max(remaining_sec, 1))},
-            )
+            raise RateLimitedError(self.name, self.max_attempt_count, self.window_sec, remaining_sec)
 
     async def reset_attempts(self, redis: Redis, subject: str) -> None:
         try:

@@ -18,6 +18,8 @@ from lotlane.operator.schemas import (
     VehicleInput,
 )
 
+MAX_BATCH_BODY_SIZE = 32 * 1024 * 1024
+
 router = create_operator_router()
 
 
@@ -36,7 +38,7 @@ async def upsert_auction(context: Context, auction_id: UUID, body: AuctionInput)
     return await auctions.upsert_auction(context, auction_id, body)
 
 
-@router.put("/auctions/{auction_id}/vehicles")
+@router.put("/auctions/{auction_id}/vehicles", max_body_size=MAX_BATCH_BODY_SIZE)
 async def publish_vehicles(
     context: Context, auction_id: UUID, body: Annotated[list[VehicleInput], Body(max_length=MAX_BATCH_SIZE)]
 ) -> StoredVehicles:
