@@ -10,7 +10,7 @@ DEFAULT_MAX_BODY_SIZE = 256 * 1024
 
 
 class BodyLimitMiddleware:
-    """A route can set another limit with `max_body_size`. Starlette refuses in plain text, which this replaces."""
+    """Replaces Starlette's plain-text refusal. A route can set another limit with `max_body_size`."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = RequestBodyLimitMiddleware(app, DEFAULT_MAX_BODY_SIZE)
