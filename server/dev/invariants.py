@@ -52,7 +52,8 @@ SELECT_VIOLATIONS = text("""
          (current_bid_eur, leading_company_id) IS NOT DISTINCT FROM (bid.amount_eur, bid.company_id)),
         ('proxy_maximum', proxy_bid IS NULL OR CAST(proxy_bid -> 'amount_eur' AS int) >= current_bid_eur),
         ('one_purchase', CASE
-            WHEN status = 'sold' THEN purchases.company_id = bid.company_id AND price_eur = bid.amount_eur
+            WHEN vehicles.status = 'sold'
+            THEN purchases.company_id = bid.company_id AND purchases.price_eur = bid.amount_eur
             ELSE purchases.id IS NULL END)
     ) AS checks (invariant, is_satisfied)
     WHERE is_satisfied IS NOT TRUE

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from lotlane.auctions.models import Vehicle
+from tests.support.bidding import load_outbid_alerts
 from tests.support.factory import format_time_from_now
 
 
@@ -49,6 +50,24 @@ async def test_minimum_above_the_limit_is_bid_limit_reached(factory, buyer, riva
     assert (await buyer.submit_bid(lot_id, 5050)).json()["code"] == "bid_limit_reached"
 
 
+async def test_lot_at_the_bid_limit_closes_on_time(factory, buyer, rival):
+    lot_id = await factory.create_lot(startPriceEur=500)
+    expected_end = (await rival.submit_bid(lot_id, 4950)).json()["vehicle"]["lotEndsAt"]
+    assert (await buyer.submit_bid(lot_id, 5050)).json()["vehicle"]["lotEndsAt"] == expected_end
+    await factory.close_lot(lot_id)
+    assert (await rival.get_vehicle(lot_id))["bidStatus"] == "won"
+
+
+async def test_company_with_three_earlier_bids_gets_one_alert_per_outbid(context, buyer, rival, lot_id):
+    for index, bidder in enumerate([buyer, rival, buyer, rival, buyer]):
+        await bidder.submit_bid(lot_id, 8100 + 100 * index)
+    assert await load_outbid_alerts(context, rival) == [
+        {"amountEur": 8100, "ownAmountEur": 8000},
+        {"amountEur": 8300, "ownAmountEur": 8200},
+        {"amountEur": 8500, "ownAmountEur": 8400},
+    ]
+
+
 async def test_company_cannot_outbid_itself(factory, rival, lot_id):
     colleague = await factory.create_buyer(rival.company_id)
     assert (await colleague.submit_bid(lot_id, 8100)).json()["code"] == "company_already_leading"
@@ -67,6 +86,12 @@ async def test_bid_before_the_start_is_rejected(factory, buyer):
 async def test_bid_at_the_end_is_rejected_without_the_closing_job(factory, buyer, lot_id):
     await factory.expire_lot(lot_id)
     assert (await buyer.submit_bid(lot_id, 8100)).json()["code"] == "lot_closed"
+
+
+async def test_bid_after_the_end_does_not_extend_the_lot(factory, buyer, lot_id):
+    await factory.expire_lot(lot_id)
+    expected_end = (await buyer.get_vehicle(lot_id))["lotEndsAt"]
+    assert (await buyer.submit_bid(lot_id, 8100)).json()["vehicle"]["lotEndsAt"] == expected_end
 
 
 async def test_delayed_bid_expires(buyer, lot_id):
@@ -130,3 +155,9 @@ async def test_amount_must_be_a_whole_positive_number(buyer, lot_id, amount_eur)
 async def test_bid_of_another_company_is_not_found(buyer, rival, lot_id):
     bid_id = (await buyer.submit_bid(lot_id, 8100)).json()["bid"]["id"]
     assert (await rival.get(f"/bids/{bid_id}")).status_code == 404
+
+
+async def test_bid_of_a_colleague_is_not_found(factory, buyer, lot_id):
+    bid_id = (await buyer.submit_bid(lot_id, 8100)).json()["bid"]["id"]
+    colleague = await factory.create_buyer(buyer.company_id)
+    assert (await colleague.get(f"/bids/{bid_id}")).status_code == 404
