@@ -1,16 +1,147 @@
-import { findText, expect, signIn, slideToConfirm, test } from '../support/app';
-import { createLot, submitBid } from '../support/backend';
+import type { Page } from '@playwright/test';
+import { expect, signIn, slideToConfirm, test } from '../support/app';
+import {
+  createAuction,
+  createBuyer,
+  createLot,
+  createPurchase,
+  formatTimeFromNow,
+  sendAsBuyer,
+  sendAsOperator,
+  submitBid,
+} from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
 
-test('bid flow', async ({ page }) => {
-  const lotId = await createLot({ startPriceEur: 14_200 });
+async function createOutbidLot(): Promise<string> {
+  const lotId = await createLot({ startPriceEur: 14_100, lotEndsAt: formatTimeFromNow(290) });
+  await submitBid(accounts.buyer, lotId, 14_100);
   await submitBid(accounts.rival, lotId, 14_200);
-  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
-  await page.getByRole('button', { name: 'Bid €14,300' }).click();
+  return lotId;
+}
+
+async function openConfirmation(page: Page): Promise<void> {
+  await page.getByTestId('open-bid-sheet').click();
+  await page.getByTestId('review-bid').click();
+}
+
+async function captureVehicle(page: Page, lotId: string, name: string): Promise<void> {
+  await page.goto(`/vehicles/${lotId}`);
+  await expect(page.getByTestId('bid-price')).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('bid flow', async ({ page }) => {
+  await signIn(page, accounts.buyer);
+  const lotId = await createOutbidLot();
+  await captureVehicle(page, lotId, '07-bid-bar-outbid');
+  await page.getByTestId('open-bid-sheet').click();
   await captureScreen(page, '09-bid-sheet');
-  await page.getByRole('button', { name: /^Review bid/ }).click();
+  await page.getByTestId('bid-amount').fill('14.250');
+  await captureScreen(page, '09b-bid-below-minimum');
+  await page.getByTestId('bid-amount').fill('€140,300');
+  await captureScreen(page, '09c-bid-large-jump');
+  await page.getByTestId('bid-amount').fill('14300');
+  await page.getByTestId('review-bid').click();
   await captureScreen(page, '10-bid-confirmation');
+  await submitBid(await createBuyer(), lotId, 14_300);
+  await expect(page.getByTestId('confirmation-track')).toBeHidden();
+  await captureScreen(page, '10c-bid-price-moved');
+  await page.getByTestId('review-bid').click();
   await slideToConfirm(page);
-  await expect(findText(page, 'Leading')).toBeVisible();
+  await expect(page.getByTestId('edit-maximum')).toBeEnabled();
   await captureScreen(page, '10b-bid-placed');
+});
+
+test('maximum bid', async ({ page }) => {
+  const lotId = await createLot({ startPriceEur: 14_200 });
+  await submitBid(accounts.buyer, lotId, 14_200);
+  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await page.getByTestId('edit-maximum').click();
+  await page.getByTestId('review-bid').click();
+  await captureScreen(page, '10d-maximum-confirmation');
+  await slideToConfirm(page);
+  await expect(page.getByTestId('edit-maximum')).toContainText(/14.700/);
+  await captureScreen(page, '10e-maximum-set');
+  await page.getByTestId('edit-maximum').click();
+  await captureScreen(page, '09d-maximum-sheet');
+  await page.getByTestId('remove-maximum').click();
+  await captureScreen(page, '10f-maximum-cancellation');
+});
+
+test('lost response', async ({ page }) => {
+  const lotId = await createLot({ startPriceEur: 14_300 });
+  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await page.route(`**/vehicles/${lotId}/bids`, route =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await page.route('**/bids/*', route => route.abort());
+  await openConfirmation(page);
+  await slideToConfirm(page);
+  await expect(page.getByTestId('leave-bid-check')).toBeVisible();
+  await captureScreen(page, '22b-checking-bid');
+  await page.getByTestId('leave-bid-check').click();
+  await captureScreen(page, '22c-checking-in-background');
+  await page.unroute('**/bids/*');
+  await expect(page.getByTestId('background-bid-result')).toBeVisible();
+  await captureScreen(page, '22d-bid-not-received');
+});
+
+test('rejected bid', async ({ page }) => {
+  const [lotId, colleague] = [await createLot(), await createBuyer()];
+  await submitBid(colleague, lotId, 8000);
+  await signIn(page, await createBuyer({ companyId: colleague.companyId }));
+  await captureVehicle(page, lotId, '07-bid-bar-colleague');
+  await openConfirmation(page);
+  await slideToConfirm(page);
+  await expect(page.getByTestId('bid-result')).toBeVisible();
+  await captureScreen(page, '10g-bid-rejected');
+});
+
+test('bid bar of an open lot', async ({ page, context }) => {
+  await signIn(page, accounts.buyer);
+  const upcomingAuctionId = await createAuction({ startsAt: formatTimeFromNow(3000) });
+  await captureVehicle(page, await createLot({}, upcomingAuctionId), '07-bid-bar-upcoming');
+
+  const limitLotId = await createLot({ startPriceEur: 500 });
+  await submitBid(accounts.rival, limitLotId, 4950);
+  await captureVehicle(page, limitLotId, '07-bid-bar-limit-reached');
+
+  await page.goto(`/vehicles/${await createOutbidLot()}`);
+  await expect(page.getByTestId('open-bid-sheet')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, '19-bid-bar-offline');
+});
+
+test('bid bar of an ended lot', async ({ page }) => {
+  const auctionId = await createAuction({ extensionSec: 0 });
+  const unsoldLotId = await createLot({ lotEndsAt: formatTimeFromNow(5) }, auctionId);
+  const lostLotId = await createLot({ lotEndsAt: formatTimeFromNow(8) }, auctionId);
+  await submitBid(accounts.buyer, lostLotId, 8000);
+  await submitBid(accounts.rival, lostLotId, 8400);
+  const withdrawnLotId = await createOutbidLot();
+  await sendAsOperator('POST', `/vehicles/${withdrawnLotId}/withdrawal`);
+  await signIn(page, accounts.buyer);
+  await captureVehicle(page, await createPurchase(accounts.buyer), '07-bid-bar-won');
+  await captureVehicle(page, withdrawnLotId, '07-bid-bar-withdrawn');
+  await captureVehicle(page, unsoldLotId, '07-bid-bar-unsold');
+  await captureVehicle(page, lostLotId, '07-bid-bar-lost');
+});
+
+test('my activity', async ({ page }) => {
+  const administrator = await createBuyer({ isAdmin: true });
+  const colleague = await createBuyer({ companyId: administrator.companyId, name: 'Mira Kovač' });
+  await signIn(page, administrator, '/activity');
+  await captureScreen(page, '12c-activity-no-bids');
+
+  const outbidLotId = await createLot({ startPriceEur: 14_100, lotEndsAt: formatTimeFromNow(290) });
+  await submitBid(administrator, outbidLotId, 14_100);
+  await submitBid(accounts.rival, outbidLotId, 14_200);
+  const proxyLotId = await createLot({ make: 'Škoda', model: 'Octavia Combi', startPriceEur: 13_600 });
+  await sendAsBuyer(colleague, 'PUT', `/vehicles/${proxyLotId}/proxy-bid`, { amountEur: 15_000 });
+  await createPurchase(administrator, { make: 'Audi', model: 'A4 Avant', variant: '35 TDI' });
+  await page.reload();
+  await expect(page.getByRole('link', { name: /A4 Avant/ }).last()).toBeVisible();
+  await captureScreen(page, '12-activity-bids');
+  await page.goto('/');
+  await captureScreen(page, '02-home-live-bids');
 });

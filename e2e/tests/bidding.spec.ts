@@ -48,5 +48,77 @@ test('acceptance check 9: a won lot appears as a purchase awaiting payment', asy
     .toMatchObject({ status: 'sold' });
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Activity');
+  await page.getByRole('tab', { name: 'Purchases' }).click();
   await expect(findText(page, 'Awaiting payment')).toBeVisible();
+});
+
+test('acceptance check 4: a bid with 60 s left moves the countdown to about 120 s', async ({ page }) => {
+  await signIn(page, await createBuyer());
+  await page.goto(`/vehicles/${await createLot({ lotEndsAt: formatTimeFromNow(60) })}`);
+  await placeSuggestedBid(page);
+  await expect(findText(page, /^(2m 00s|1m [45]\ds)$/)).toBeVisible();
+});
+
+test('a bid whose response is lost is checked, and placed once', async ({ page }) => {
+  const [lotId, buyer] = [await createLot(), await createBuyer()];
+  await signIn(page, buyer, `/vehicles/${lotId}`);
+  await page.route(`**/vehicles/${lotId}/bids`, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await placeSuggestedBid(page);
+  await expect(findText(page, 'Bid placed. You lead at €8,000.')).toBeVisible();
+  expect(await sendAsBuyer(buyer, 'GET', `/vehicles/${lotId}`)).toMatchObject({ bidCount: 1 });
+});
+
+test('a bid is checked after the app is killed in mid-request', async ({ page }) => {
+  const [lotId, buyer] = [await createLot(), await createBuyer()];
+  await signIn(page, buyer, `/vehicles/${lotId}`);
+  await page.route(`**/vehicles/${lotId}/bids`, route =>
+    route.request().method() === 'POST' ? route.fetch() : route.continue(),
+  );
+  await placeSuggestedBid(page);
+  await expect.poll(() => sendAsBuyer(buyer, 'GET', `/vehicles/${lotId}`)).toMatchObject({ bidCount: 1 });
+  await page.goto('/');
+  await expect(findText(page, 'Bid placed. You lead at €8,000.')).toBeVisible();
+});
+
+test('a check on one lot does not block a bid on another', async ({ page }) => {
+  const [firstLotId, secondLotId, buyer] = [await createLot(), await createLot(), await createBuyer()];
+  await submitBid(buyer, secondLotId, 8000);
+  await submitBid(await createBuyer(), secondLotId, 8100);
+  await signIn(page, buyer, `/vehicles/${firstLotId}`);
+  await page.route(`**/vehicles/${firstLotId}/bids`, route => route.abort());
+  await placeSuggestedBid(page);
+  await page.getByTestId('leave-bid-check').click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Activity');
+  await page.getByRole('button', { name: 'Bid again €8,200' }).last().click();
+  await slideToConfirm(page);
+  await expect(findText(page, 'Bid placed. You lead at €8,200.')).toBeVisible();
+  await expect(findText(page, 'Not received')).toBeVisible();
+});
+
+test('a maximum wins the lot one increment above a rival while the app is closed', async ({ page }) => {
+  const [buyer, rival] = [await createBuyer(), await createBuyer()];
+  await signIn(page, buyer);
+  const auctionId = await createAuction({ extensionSec: 0 });
+  const lotId = await createLot({ lotEndsAt: formatTimeFromNow(40) }, auctionId);
+  await page.goto(`/vehicles/${lotId}`);
+  await page.getByRole('button', { name: 'Bid €8,000' }).click();
+  await page.getByRole('tab', { name: 'Bid up to' }).click();
+  await page.getByLabel('Maximum amount').fill('9.777');
+  await page.getByRole('button', { name: 'Review maximum of €9,777' }).click();
+  await slideToConfirm(page);
+  await expect(findText(page, 'Maximum set. You lead at €8,000.')).toBeVisible();
+
+  await page.goto('about:blank');
+  await submitBid(rival, lotId, 8400);
+  await expect
+    .poll(() => sendAsBuyer(rival, 'GET', `/vehicles/${lotId}`), { timeout: 60_000 })
+    .toMatchObject({ status: 'sold' });
+
+  await page.goto('/activity');
+  await expect(page.getByRole('link', { name: /Golf Variant.*€8,500.*Won.*Automatic bid/ })).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { biddingApi } from '../services/api/biddingApi';
+
 export function useOutbidCount(): number {
-  return 0;
+  return biddingApi.useGetBidSummaryQuery({}).data?.outbidCount ?? 0;
 }

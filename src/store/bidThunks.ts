@@ -1,74 +1,114 @@
-import { t } from 'i18next';
-import { getFormatters } from '../i18n/formatters';
 import { api } from '../services/api/api';
 import { biddingApi } from '../services/api/biddingApi';
-import { getApiError, type ApiError } from '../services/api/errors';
-import type { BidRecord } from '../services/api/schema';
+import { getApiError } from '../services/api/errors';
+import {
+  loadPendingBids,
+  removePendingBid,
+  savePendingBid,
+  type PendingBid,
+} from '../services/pendingBids/pendingBidStorage';
 import { getServerTimeMs } from '../services/realtime/serverClock';
 import { createId } from '../utils/createId';
-import { bidFlowClosed, bidStepChanged } from './bidFlowSlice';
+import { getVehicleName } from '../utils/vehicle';
+import { isBidPending, waitForOutcome } from './bidChecks';
+import {
+  bidRequestProgressed,
+  bidRequestResolved,
+  selectIsShowingVehicle,
+  selectPendingStep,
+} from './bidFlowSlice';
+import { describeBidResult, findProxyOutcome, getBidOutcome, isSuccess, type BidOutcome } from './bidResults';
 import type { AppThunk } from './store';
 import { toastShown } from './toastSlice';
 
 const BID_LIFETIME_MS = 10_000;
-const BID_TRANSACTION_TIMEOUT_MS = 5000;
-const CHECK_INTERVAL_MS = 1000;
+const { submitBid, setProxyBid, cancelProxyBid } = biddingApi.endpoints;
 
-/** Sends the confirmed bid once. Without a definite answer it asks for the outcome, and never resends. */
+/** Sends the confirmed request once. Without a definite answer it asks for the outcome, and never resends. */
 export function submitConfirmedBid(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { vehicle, step } = getState().bidFlow;
-    if (!vehicle || step.name !== 'confirmation') {
+    const { bidFlow, session } = getState();
+    const { vehicle, step } = bidFlow;
+    if (!bidFlow.isOpen || !vehicle || !session.user || step.name !== 'confirmation') {
       return;
     }
-    const { amountEur } = step;
-    dispatch(bidStepChanged({ name: 'submitting', amountEur }));
+    const sentAtMs = getServerTimeMs();
+    const request: PendingBid = {
+      id: createId(),
+      kind: step.kind,
+      amountEur: step.amountEur,
+      vehicleId: vehicle.id,
+      vehicleName: getVehicleName(vehicle),
+      sentAtMs,
+      expiresAt: new Date(sentAtMs + BID_LIFETIME_MS).toISOString(),
+    };
+    dispatch(bidRequestProgressed({ name: 'sending', request }));
 
-    const expiresAtMs = getServerTimeMs() + BID_LIFETIME_MS;
-    const request = { id: createId(), amountEur, expiresAt: new Date(expiresAtMs).toISOString() };
-    const { error } = await dispatch(
-      biddingApi.endpoints.submitBid.initiate({ vehicleId: vehicle.id, request }),
+    const userId = session.user.id;
+    const outcome = await savePendingBid(userId, request).then(
+      () => dispatch(sendRequest(request)),
+      (): BidOutcome => ({ name: 'notSent' }),
     );
-    const apiError = error && getApiError(error);
-    let rejectionCode: ApiError['code'] | null | undefined = apiError?.code;
-    let isLeading = true;
-
-    if (apiError && (apiError.status ?? 500) >= 500) {
-      dispatch(bidStepChanged({ name: 'checking', amountEur }));
-      const bid = await dispatch(waitForBid(request.id, expiresAtMs));
-      dispatch(api.util.invalidateTags(['Vehicles']));
-      rejectionCode = bid ? bid.rejectReason : 'bid_expired';
-      isLeading = bid?.state === 'leading' || bid?.state === 'won';
+    if (outcome) {
+      await dispatch(reportOutcome(userId, request, outcome));
+    } else if (isBidPending(getState(), request)) {
+      await dispatch(checkRequest(userId, request));
     }
-
-    if (rejectionCode) {
-      dispatch(bidStepChanged({ name: 'amount', amountEur, rejectionCode }));
-      return;
-    }
-    const amount = getFormatters().formatEur(amountEur);
-    dispatch(bidFlowClosed());
-    dispatch(
-      toastShown(
-        isLeading
-          ? { tone: 'success', title: t('bidding.placed', { amount }), message: t('bidding.placedHint') }
-          : { tone: 'warning', title: t('bidding.placedButOutbid', { amount }) },
-      ),
-    );
   };
 }
 
-/** Resolves to null once the server can no longer accept the bid and has not stored it. */
-function waitForBid(bidId: string, expiresAtMs: number): AppThunk<Promise<BidRecord | null>> {
+/** Checks the requests that had no outcome when the app last stopped or the user signed out. */
+export function resumePendingBids(userId: string): AppThunk<Promise<unknown>> {
+  return async (dispatch, getState) => {
+    const requests = await loadPendingBids(userId);
+    const isResumable = ({ vehicleId }: PendingBid) =>
+      getState().session.user?.id === userId && !selectPendingStep(getState(), vehicleId);
+    return Promise.all(requests.filter(isResumable).map(request => dispatch(checkRequest(userId, request))));
+  };
+}
+
+/** Resolves to null if the server may or may not have applied the request. */
+function sendRequest(request: PendingBid): AppThunk<Promise<BidOutcome | null>> {
+  const { id, kind, vehicleId, amountEur, expiresAt } = request;
   return async dispatch => {
-    for (;;) {
-      const isFinalCheck = getServerTimeMs() > expiresAtMs + BID_TRANSACTION_TIMEOUT_MS;
-      const { data, error } = await dispatch(
-        biddingApi.endpoints.getBid.initiate(bidId, { forceRefetch: true, subscribe: false }),
-      );
-      if (data || (isFinalCheck && getApiError(error).code === 'not_found')) {
-        return data ?? null;
+    try {
+      if (kind === 'bid') {
+        const action = submitBid.initiate({ vehicleId, request: { id, amountEur, expiresAt } });
+        return getBidOutcome((await dispatch(action).unwrap()).bid);
       }
-      await new Promise<void>(resolve => setTimeout(resolve, CHECK_INTERVAL_MS));
+      const response =
+        kind === 'proxyBid'
+          ? dispatch(setProxyBid.initiate({ vehicleId, request: { amountEur, expiresAt } }))
+          : dispatch(cancelProxyBid.initiate({ vehicleId, expiresAt }));
+      return findProxyOutcome(request, (await response.unwrap()).vehicle);
+    } catch (error) {
+      const { code, status } = getApiError(error);
+      return status !== undefined && status < 500 ? { name: 'rejected', code } : null;
     }
+  };
+}
+
+function checkRequest(userId: string, request: PendingBid): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(bidRequestProgressed({ name: 'checking', request }));
+    const outcome = await dispatch(waitForOutcome(request));
+    if (outcome) {
+      await dispatch(reportOutcome(userId, request, outcome));
+    }
+  };
+}
+
+function reportOutcome(userId: string, request: PendingBid, outcome: BidOutcome): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (isBidPending(getState(), request)) {
+      const result = { request, outcome };
+      if (isSuccess(outcome) && selectIsShowingVehicle(getState(), request.vehicleId)) {
+        dispatch(toastShown(describeBidResult(result)));
+      }
+      dispatch(bidRequestResolved(result));
+      dispatch(api.util.invalidateTags(['Bids']));
+    }
+    // A record that stays behind is only checked once more at the next start.
+    await removePendingBid(userId, request).catch(() => undefined);
   };
 }

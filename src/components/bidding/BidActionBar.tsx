@@ -1,77 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Gavel from 'lucide-react-native/icons/gavel';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Receipt from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLiveLot, useLotPhase } from '../../hooks/useLiveLot';
+import { useOfflineDataTimeMs } from '../../hooks/useIsOnline';
+import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
-import { bidFlowOpened } from '../../store/bidFlowSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { bidFlowOpened, selectPendingStep } from '../../store/bidFlowSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { isOwnLead } from '../../utils/bidAmounts';
 import { getPriceEur } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
-import { BidStatusBadge } from '../common/BidStatusBadge';
 import { Button } from '../common/Button';
-import { LotCountdownBadge } from '../common/CountdownBadge';
 import { Column, Row } from '../common/layout';
 import { ScreenFooter } from '../common/Screen';
+import { BidStatusLine } from './BidStatusLine';
+import { BlockedButton } from './BlockedButton';
+import { ProxyBidRow } from './ProxyBidRow';
 
 export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
   const { t } = useTranslation();
-  const { formatEur } = useFormatters();
+  const { formatEur, formatTime } = useFormatters();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const lot = useLiveLot(vehicle);
-  const phase = useLotPhase(lot);
-  const isOwnLead = lot.bidStatus === 'leading' && !lot.isColleagueBid;
+  const blocker = useBidBlocker(lot);
+  const offlineDataTimeMs = useOfflineDataTimeMs();
+  const isPending = useAppSelector(state => selectPendingStep(state, vehicle.id) !== undefined);
+  const openSheet = () => dispatch(bidFlowOpened({ vehicle }));
+  const isPriceOutdated = blocker === 'offline' || lot.status === 'withdrawn';
 
-  function getStatusText(): string {
-    if (lot.companyBidEur === null) {
-      return '';
+  function getPriceLabel(): string {
+    if (lot.bidCount === 0) {
+      return t('common.startPrice');
     }
-    if (lot.isColleagueBid) {
-      return t('bidding.colleagueBid');
+    if (blocker === 'offline' && offlineDataTimeMs !== null) {
+      return t('bidding.bar.bidAtTime', { time: formatTime(offlineDataTimeMs) });
     }
-    return isOwnLead
-      ? t('bidding.highestIsYours')
-      : t('bidding.ownBid', { amount: formatEur(lot.companyBidEur) });
+    if (isPriceOutdated) {
+      return t('bidding.bar.lastBid');
+    }
+    return t(lot.status === 'sold' ? 'bidding.bar.soldFor' : 'bidding.bar.currentBid', {
+      count: lot.bidCount,
+    });
   }
 
   function renderButton() {
-    if (phase !== 'live') {
-      return <Button disabled label={t(phase === 'upcoming' ? 'bidding.notStarted' : 'bidding.ended')} />;
+    if (isPending) {
+      return (
+        <Button variant="secondary" icon={Hourglass} label={t('bidding.bar.checking')} onPress={openSheet} />
+      );
     }
-    if (isOwnLead) {
-      return <Button disabled icon={Check} label={t('bidding.youLead')} />;
+    if (lot.bidStatus === 'won') {
+      const openPurchase = () => navigation.navigate('PurchaseDetail', { purchaseId: vehicle.id });
+      return <Button icon={Receipt} label={t('bidding.bar.viewPurchase')} onPress={openPurchase} />;
     }
-    return (
-      <Button
-        icon={Gavel}
-        label={t('bidding.bid', { amount: formatEur(lot.minimumBidEur) })}
-        onPress={() => dispatch(bidFlowOpened({ vehicle }))}
-      />
-    );
+    if (isOwnLead(lot) && (blocker === null || blocker === 'limitReached')) {
+      return <Button disabled icon={Check} label={t('bidding.bar.youLead')} />;
+    }
+    if (blocker) {
+      return <BlockedButton blocker={blocker} />;
+    }
+    const label = t('bidding.bar.bid', { amount: formatEur(lot.minimumBidEur) });
+    return <Button testID="open-bid-sheet" icon={Gavel} label={label} onPress={openSheet} />;
   }
 
   return (
     <ScreenFooter>
-      <Row>
-        <BidStatusBadge status={lot.bidStatus} />
-        <Column fill>
-          <AppText variant="caption" color="textSecondary">
-            {getStatusText()}
-          </AppText>
-        </Column>
-        <LotCountdownBadge lot={lot} />
-      </Row>
+      <BidStatusLine lot={lot} blocker={blocker} />
+      {blocker === 'limitReached' && (
+        <AppText variant="caption" color="warning">
+          {t('bidding.bar.limitReached', { limit: formatEur(lot.bidLimitEur) })}
+        </AppText>
+      )}
+      {lot.bidStatus === 'leading' && (blocker === null || blocker === 'offline') && (
+        <ProxyBidRow
+          lot={lot}
+          disabled={blocker !== null || isPending}
+          onPress={() => dispatch(bidFlowOpened({ vehicle, kind: 'proxyBid' }))}
+        />
+      )}
       <Row gap="xl">
-        <Column>
+        <Column accessible testID="bid-price" style={styles.price}>
           <AppText variant="caption" color="textSecondary">
-            {lot.bidCount > 0
-              ? t('bidding.currentBidWithCount', { count: lot.bidCount })
-              : t('common.startPrice')}
+            {getPriceLabel()}
           </AppText>
-          <AppText variant="numberLarge">{formatEur(getPriceEur(lot))}</AppText>
+          <AppText
+            variant="numberLarge"
+            color={isPriceOutdated ? 'textSecondary' : 'textPrimary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatEur(getPriceEur(lot))}
+          </AppText>
         </Column>
         <Column fill>{renderButton()}</Column>
       </Row>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({ price: { maxWidth: '48%' } });

@@ -1,160 +1,162 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
-import { colors, radii, spacing, typography } from '../../constants/theme';
+import { StyleSheet, type TextInput } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getErrorMessage } from '../../i18n/labels';
-import type { ApiError } from '../../services/api/errors';
-import type { LotState, VatRegime } from '../../services/api/schema';
-import { bidStepChanged } from '../../store/bidFlowSlice';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import type { LotState, VehicleCard } from '../../services/api/schema';
+import { bidStepChanged, type AmountStep } from '../../store/bidFlowSlice';
 import { useAppDispatch } from '../../store/hooks';
-import { parseAmount } from '../../utils/parseAmount';
+import { checkBidAmount, clampBidAmount, getPresetAmounts, isOwnLead } from '../../utils/bidAmounts';
 import { getPriceEur } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
-import { IconButton } from '../common/IconButton';
-import { Column, Row } from '../common/layout';
-import { Notice } from '../common/Notice';
-import { Touchable } from '../common/Touchable';
-import { ValueRow } from '../common/ValueRow';
+import { Column, Divider, Row } from '../common/layout';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { DeliveredCostPanel } from '../transport/DeliveredCostPanel';
+import { VehicleSummary } from '../vehicle/VehicleSummary';
+import { AmountPresets } from './AmountPresets';
+import { AmountStepper } from './AmountStepper';
+import { BlockedButton } from './BlockedButton';
+import { LabelledAmount } from './LabelledAmount';
+import { LargeJumpNotice } from './LargeJumpNotice';
 
-const PRESET_INCREMENT_COUNTS = [0, 2, 4];
+const KINDS = ['bid', 'proxyBid'] as const;
 
 interface Props {
   lot: LotState;
-  vatRegime: VatRegime;
-  initialAmountEur?: number;
-  rejectionCode?: ApiError['code'];
+  step: AmountStep;
 }
 
-export function BidAmountForm({
-  lot,
-  vatRegime,
-  initialAmountEur = lot.minimumBidEur,
-  rejectionCode,
-}: Props) {
+function useAmountDraft({ lot, step }: Props) {
+  const dispatch = useAppDispatch();
+  const { formatEur } = useFormatters();
+  const presetsEur = getPresetAmounts(step.kind, lot);
+  const currentMaximumEur = step.kind === 'proxyBid' ? lot.proxyBidEur : null;
+  const text = step.amountText ?? formatEur(clampBidAmount(currentMaximumEur ?? presetsEur[0] ?? 0, lot));
+  const setText = (amountText: string) => dispatch(bidStepChanged({ ...step, amountText }));
+  return { text, setText, presetsEur, ...checkBidAmount(text, lot) };
+}
+
+export function BidAmountForm({ vehicle, lot, step }: Props & { vehicle: VehicleCard }) {
   const { t } = useTranslation();
   const { formatEur } = useFormatters();
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState(formatEur(initialAmountEur));
-  const setAmount = (value: number) => setText(formatEur(value));
-
-  const { amountEur = 0, error: parseError } = parseAmount(text);
-  const rangeError =
-    amountEur < lot.minimumBidEur ? 'belowMinimum' : amountEur > lot.bidLimitEur && 'aboveLimit';
-  const error = parseError ?? rangeError;
-  const minimum = formatEur(lot.minimumBidEur);
-  const presets = PRESET_INCREMENT_COUNTS.map(count => lot.minimumBidEur + count * lot.incrementEur);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { text, setText, presetsEur, amountEur, error } = useAmountDraft({ lot, step });
+  const validAmountEur = error ? undefined : amountEur;
+  const limits = { minimum: formatEur(lot.minimumBidEur), limit: formatEur(lot.bidLimitEur) };
+  const errorMessage = error && t(`bidding.amountError.${error}`, limits);
+  useAnnouncement(errorMessage);
 
   return (
     <>
-      {rejectionCode && <Notice tone="danger" message={getErrorMessage({ code: rejectionCode })} />}
-      <AppText variant="caption" color="textSecondary" align="center">
-        {`${t(lot.bidCount > 0 ? 'common.currentBid' : 'common.startPrice')} ${formatEur(getPriceEur(lot))} · ${t('bidding.increment')} ${formatEur(lot.incrementEur)}`}
-      </AppText>
-      <Row gap="xl">
-        <IconButton
-          icon={Minus}
-          label={t('bidding.decrease')}
-          variant="filled"
-          size={60}
-          disabled={amountEur <= lot.minimumBidEur}
-          onPress={() => setAmount(Math.max(lot.minimumBidEur, amountEur - lot.incrementEur))}
-        />
-        <TextInput
-          ref={inputRef}
-          aria-label={t('bidding.amount')}
-          inputMode="decimal"
-          selectTextOnFocus
-          maxLength={14}
-          value={text}
-          onChangeText={setText}
-          style={[styles.input, error && styles.invalid]}
-        />
-        <IconButton
-          icon={Plus}
-          label={t('bidding.increase')}
-          variant="filled"
-          size={60}
-          onPress={() => setAmount(Math.max(lot.minimumBidEur, amountEur + lot.incrementEur))}
-        />
-      </Row>
-      {error && (
-        <FieldError
-          message={t(`bidding.amountError.${error}`, { minimum, limit: formatEur(lot.bidLimitEur) })}
-        />
+      {/* On a small phone, the keyboard leaves room only for the amount and its error. */}
+      {!isKeyboardVisible && (
+        <>
+          <VehicleSummary vehicle={vehicle} />
+          {isOwnLead(lot) && step.kind === 'proxyBid' ? (
+            <Divider />
+          ) : (
+            <SegmentedControl
+              options={KINDS.map(kind => ({ value: kind, label: t(`bidding.${kind}.option`) }))}
+              value={step.kind}
+              onChange={kind => dispatch(bidStepChanged({ ...step, kind }))}
+            />
+          )}
+        </>
       )}
-      <Row gap="sm">
-        {presets.map((presetEur, index) => (
-          <Touchable
-            key={index}
-            onPress={() => setAmount(presetEur)}
-            style={[styles.preset, presetEur === amountEur && styles.selectedPreset]}
-          >
-            <AppText variant="numberSmall">{formatEur(presetEur)}</AppText>
-            <AppText variant="captionSmall" color="textTertiary">
-              {index === 0 ? t('bidding.suggested') : `+${formatEur(presetEur - getPriceEur(lot))}`}
-            </AppText>
-          </Touchable>
-        ))}
-        <Touchable
-          onPress={() => inputRef.current?.focus()}
-          style={[styles.preset, !presets.includes(amountEur) && styles.selectedPreset]}
-        >
-          <AppText variant="bodyStrong">{t('bidding.custom')}</AppText>
-          <AppText variant="captionSmall" color="textTertiary">
-            {t('bidding.typeAmount')}
-          </AppText>
-        </Touchable>
-      </Row>
-      <Column style={styles.total}>
-        <ValueRow
-          isTotal
-          label={`${t('bidding.yourBid')}, ${t(`common.vatRegime.${vatRegime}`)}`}
-          value={error ? '–' : formatEur(amountEur)}
+      <Column gap="xs">
+        <Row wrap gap="lg" style={styles.centered}>
+          <LabelledAmount
+            label={t(lot.bidCount > 0 ? 'common.currentBid' : 'common.startPrice')}
+            amountEur={getPriceEur(lot)}
+          />
+          <LabelledAmount label={t('bidding.increment')} amountEur={lot.incrementEur} />
+        </Row>
+        <AmountStepper
+          lot={lot}
+          label={t(`bidding.${step.kind}.amount`)}
+          text={text}
+          onChangeText={setText}
+          inputRef={inputRef}
         />
+        {errorMessage && (
+          <Row style={styles.centered}>
+            <FieldError message={errorMessage} />
+          </Row>
+        )}
       </Column>
-      {error ? (
+      {validAmountEur !== undefined && <LargeJumpNotice lot={lot} amountEur={validAmountEur} />}
+      <AmountPresets
+        presetsEur={presetsEur}
+        priceEur={getPriceEur(lot)}
+        selectedEur={amountEur}
+        onSelect={presetEur => setText(formatEur(presetEur))}
+        onSelectCustom={() => inputRef.current?.focus()}
+      />
+      {step.kind === 'proxyBid' && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('bidding.proxyBid.explanation')}
+        </AppText>
+      )}
+      <DeliveredCostPanel
+        vehicle={vehicle}
+        amountLabel={t(`bidding.${step.kind}.amountLabel`)}
+        amountEur={validAmountEur ?? null}
+      />
+    </>
+  );
+}
+
+export function BidAmountActions({ lot, step }: Props) {
+  const { t } = useTranslation();
+  const { formatEur } = useFormatters();
+  const dispatch = useAppDispatch();
+  const blocker = useBidBlocker(lot);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { setText, amountEur, error } = useAmountDraft({ lot, step });
+  const { proxyBidEur } = lot;
+
+  function renderMainButton() {
+    if (blocker) {
+      return <BlockedButton blocker={blocker} />;
+    }
+    if (error || amountEur === undefined) {
+      const minimum = formatEur(lot.minimumBidEur);
+      const label = t('bidding.useMinimum', { amount: minimum });
+      return <Button variant="secondary" label={label} onPress={() => setText(minimum)} />;
+    }
+    return (
+      <Button
+        testID="review-bid"
+        label={t(`bidding.${step.kind}.review`, { amount: formatEur(amountEur) })}
+        onPress={() => dispatch(bidStepChanged({ name: 'confirmation', kind: step.kind, amountEur }))}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderMainButton()}
+      {step.kind === 'proxyBid' && proxyBidEur !== null && !isKeyboardVisible && (
         <Button
-          variant="secondary"
-          label={t('bidding.useMinimum', { amount: minimum })}
-          onPress={() => setText(minimum)}
-        />
-      ) : (
-        <Button
-          label={t('bidding.review', { amount: formatEur(amountEur) })}
-          onPress={() => dispatch(bidStepChanged({ name: 'confirmation', amountEur }))}
+          testID="remove-maximum"
+          variant="plain"
+          size="small"
+          label={t('bidding.proxyCancellation.start')}
+          onPress={() =>
+            dispatch(
+              bidStepChanged({ name: 'confirmation', kind: 'proxyCancellation', amountEur: proxyBidEur }),
+            )
+          }
         />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    ...typography.numberDisplay,
-    flex: 1,
-    minWidth: 0,
-    padding: 0,
-    textAlign: 'center',
-    color: colors.textPrimary,
-    borderBottomWidth: 2,
-    borderColor: colors.accent,
-  },
-  invalid: { borderColor: colors.danger },
-  preset: {
-    flex: 1,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-  },
-  selectedPreset: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  total: { padding: spacing.lg, borderRadius: radii.button, backgroundColor: colors.surfaceRaised },
-});
+const styles = StyleSheet.create({ centered: { justifyContent: 'center', rowGap: 0 } });

@@ -1,5 +1,17 @@
-import { api } from './api';
-import type { BidRecord, BidRequest, BidResponse } from './schema';
+import { api, cursorPaging, type Cursor, type Page } from './api';
+import type {
+  BidActivityItem,
+  BidRecord,
+  BidRequest,
+  BidResponse,
+  BidScope,
+  BidStatusFilter,
+  BidSummary,
+  HealthResponse,
+  LotState,
+  ProxyBidRequest,
+  ProxyBidResponse,
+} from './schema';
 
 export const biddingApi = api.injectEndpoints({
   endpoints: build => ({
@@ -9,10 +21,38 @@ export const biddingApi = api.injectEndpoints({
         url: `/vehicles/${vehicleId}/bids`,
         data: request,
       }),
-      invalidatesTags: ['Bids'],
     }),
-    getBid: build.query<BidRecord, string>({
-      query: bidId => ({ url: `/bids/${bidId}` }),
+    setProxyBid: build.mutation<ProxyBidResponse, { vehicleId: string; request: ProxyBidRequest }>({
+      query: ({ vehicleId, request }) => ({
+        method: 'PUT',
+        url: `/vehicles/${vehicleId}/proxy-bid`,
+        data: request,
+      }),
+    }),
+    cancelProxyBid: build.mutation<ProxyBidResponse, { vehicleId: string; expiresAt: string }>({
+      query: ({ vehicleId, expiresAt }) => ({
+        method: 'DELETE',
+        url: `/vehicles/${vehicleId}/proxy-bid`,
+        params: { expiresAt },
+      }),
+    }),
+    // These three reads are mutations, so that neither the cache nor an earlier request answers them.
+    checkBid: build.mutation<BidRecord, string>({ query: bidId => ({ url: `/bids/${bidId}` }) }),
+    checkLot: build.mutation<LotState, string>({ query: vehicleId => ({ url: `/vehicles/${vehicleId}` }) }),
+    checkServerTime: build.mutation<HealthResponse, void>({ query: () => ({ url: '/health' }) }),
+
+    listBids: build.infiniteQuery<
+      Page<BidActivityItem>,
+      { scope?: BidScope; status?: BidStatusFilter },
+      Cursor
+    >({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({ url: '/bids', params: { ...queryArg, cursor: pageParam } }),
+      providesTags: ['Bids'],
+    }),
+    getBidSummary: build.query<BidSummary, { scope?: BidScope }>({
+      query: params => ({ url: '/bid-summary', params }),
+      providesTags: ['Bids'],
     }),
   }),
 });

@@ -1,3 +1,4 @@
+import { getFormatters } from '../../i18n/formatters';
 import { parseAmount } from '../parseAmount';
 
 test.each(['8100', '8.100', '8,100', '8 100', '8\u00a0100', '€ 8100', '8.100,00', '8.100,-', '8100 EUR'])(
@@ -15,4 +16,10 @@ test.each(['8.100,50', '8,1'])('refuses the cents of %p', text => {
 
 test.each(['1e4', '-8100', '81.000.0000'])('refuses %p as no amount', text => {
   expect(parseAmount(text)).toEqual({ error: 'notAnAmount' });
+});
+
+describe.each(['en', 'de', 'fr', 'nl', 'es', 'it', 'pl'])('an amount formatted for %s', language => {
+  test.each([500, 8100, 14_300, 1_250_000])('reads back as %d', amountEur => {
+    expect(parseAmount(getFormatters(language).formatEur(amountEur))).toEqual({ amountEur });
+  });
 });

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import type { LotState } from '../../src/services/api/schema';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { buildVehicle } from '../fakes/records';
+import { advanceTime, createFakeApi, renderApp } from './renderApp';
+
+const SHEET_ANIMATION_MS = 400;
+
+/** Opens the screen of `vehicle` with a screen reader, so that a button confirms in place of the slider. */
+export function renderVehicle(vehicle = buildVehicle(), api = createFakeApi()) {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  api.on('get', '/vehicles/{vehicle_id}', () => vehicle);
+  return renderApp({ api, path: `vehicles/${vehicle.id}` });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(SHEET_ANIMATION_MS);
+}
+
+export async function openBidConfirmation(): Promise<void> {
+  await pressButton(/^Bid €/);
+  await pressButton(/^Review bid/);
+}
+
+export async function confirmSuggestedBid(): Promise<void> {
+  await openBidConfirmation();
+  await pressButton(/^Place binding bid/);
+}
+
+export async function sendLotUpdate({ sockets }: FakeServices, lot: LotState): Promise<void> {
+  act(() => sockets.sendMessage({ type: 'lots', lots: [lot] }));
+  await advanceTime(SHEET_ANIMATION_MS);
+}

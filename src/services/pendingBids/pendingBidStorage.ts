@@ -1,0 +1,37 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import * as z from 'zod/mini';
+
+const pendingBidSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['bid', 'proxyBid', 'proxyCancellation']),
+  amountEur: z.number(),
+  vehicleId: z.string(),
+  vehicleName: z.string(),
+  sentAtMs: z.number(),
+  expiresAt: z.string(),
+});
+
+/** A request whose outcome is not yet known. It is stored to be checked, never to be sent again. */
+export type PendingBid = z.infer<typeof pendingBidSchema>;
+export type BidKind = PendingBid['kind'];
+
+const storage = createAsyncStorage('pending-bids');
+
+export function savePendingBid(userId: string, pendingBid: PendingBid): Promise<void> {
+  return storage.setItem(`${userId}:${pendingBid.id}`, JSON.stringify(pendingBid));
+}
+
+export function removePendingBid(userId: string, pendingBid: PendingBid): Promise<void> {
+  return storage.removeItem(`${userId}:${pendingBid.id}`);
+}
+
+export async function loadPendingBids(userId: string): Promise<PendingBid[]> {
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(`${userId}:`));
+  return Object.values(await storage.getMany(keys)).flatMap(text => {
+    try {
+      return [pendingBidSchema.parse(JSON.parse(text ?? ''))];
+    } catch {
+      return [];
+    }
+  });
+}

@@ -1,0 +1,64 @@
+import { biddingApi } from '../services/api/biddingApi';
+import { getApiError } from '../services/api/errors';
+import type { PendingBid } from '../services/pendingBids/pendingBidStorage';
+import { getServerTimeMs } from '../services/realtime/serverClock';
+import { selectPendingStep } from './bidFlowSlice';
+import { findProxyOutcome, getBidOutcome, type BidOutcome } from './bidResults';
+import { selectIsSignedIn } from './sessionSlice';
+import type { AppThunk, RootState } from './store';
+
+const BID_TRANSACTION_TIMEOUT_MS = 5000;
+const CHECK_INTERVAL_MS = 1000;
+const UNTRACKED = { track: false };
+const { checkBid, checkLot, checkServerTime } = biddingApi.endpoints;
+
+/** False also after a sign-out, which clears the pending requests from the store. */
+export function isBidPending(state: RootState, request: PendingBid): boolean {
+  return selectPendingStep(state, request.vehicleId)?.request.id === request.id;
+}
+
+/** Asks until the server gives a definite answer. Resolves to null if the user signs out first. */
+export function waitForOutcome(request: PendingBid): AppThunk<Promise<BidOutcome | null>> {
+  return async (dispatch, getState) => {
+    while (isBidPending(getState(), request)) {
+      const outcome = selectIsSignedIn(getState()) ? await dispatch(checkOutcome(request)) : null;
+      if (outcome) {
+        return outcome;
+      }
+      await new Promise<void>(resolve => setTimeout(resolve, CHECK_INTERVAL_MS));
+    }
+    return null;
+  };
+}
+
+function checkOutcome(request: PendingBid): AppThunk<Promise<BidOutcome | null>> {
+  return async dispatch => {
+    // The order matters: only a read that starts after the deadline proves that the request was not applied.
+    const isFinalCheck = await dispatch(hasDeadlinePassed(request));
+    const outcomeIfAbsent: BidOutcome | null = isFinalCheck ? { name: 'notReceived' } : null;
+
+    if (request.kind !== 'bid') {
+      const { data: lot } = await dispatch(checkLot.initiate(request.vehicleId, UNTRACKED));
+      return lot ? (findProxyOutcome(request, lot) ?? outcomeIfAbsent) : null;
+    }
+    const { data: bid, error } = await dispatch(checkBid.initiate(request.id, UNTRACKED));
+    if (!bid) {
+      return getApiError(error).code === 'not_found' ? outcomeIfAbsent : null;
+    }
+    // Brings the price and the status on every screen up to date.
+    dispatch(checkLot.initiate(request.vehicleId, UNTRACKED));
+    return getBidOutcome(bid);
+  };
+}
+
+/** The server confirms the time, because the app's estimate of it can be wrong just after a start. */
+function hasDeadlinePassed({ expiresAt }: PendingBid): AppThunk<Promise<boolean>> {
+  const deadlineMs = Date.parse(expiresAt) + BID_TRANSACTION_TIMEOUT_MS;
+  return async dispatch => {
+    if (getServerTimeMs() <= deadlineMs) {
+      return false;
+    }
+    const { data } = await dispatch(checkServerTime.initiate(undefined, UNTRACKED));
+    return data !== undefined && Date.parse(data.serverTime) > deadlineMs;
+  };
+}
