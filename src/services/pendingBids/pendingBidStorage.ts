@@ -1,4 +1,4 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
 
 const pendingBidSchema = z.object({
@@ -15,17 +15,20 @@ const pendingBidSchema = z.object({
 export type PendingBid = z.infer<typeof pendingBidSchema>;
 export type BidKind = PendingBid['kind'];
 
-const storage = createAsyncStorage('pending-bids');
+function openStorage(): AsyncStorage {
+  return createAsyncStorage('pending-bids');
+}
 
 export function savePendingBid(userId: string, pendingBid: PendingBid): Promise<void> {
-  return storage.setItem(`${userId}:${pendingBid.id}`, JSON.stringify(pendingBid));
+  return openStorage().setItem(`${userId}:${pendingBid.id}`, JSON.stringify(pendingBid));
 }
 
 export function removePendingBid(userId: string, pendingBid: PendingBid): Promise<void> {
-  return storage.removeItem(`${userId}:${pendingBid.id}`);
+  return openStorage().removeItem(`${userId}:${pendingBid.id}`);
 }
 
 export async function loadPendingBids(userId: string): Promise<PendingBid[]> {
+  const storage = openStorage();
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(`${userId}:`));
   return Object.values(await storage.getMany(keys)).flatMap(text => {
     try {
