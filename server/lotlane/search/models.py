@@ -3,12 +3,16 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lotlane.auctions.models import Vehicle
 from lotlane.core.database import Base
+
+OPTION_KEY_COLUMNS = ("fuel", "gearbox", "country", "vat_regime", "body_type")
+OPTION_KEY_SEPARATOR = "\x1f"
+OPTION_KEY_SQL = f" || chr({ord(OPTION_KEY_SEPARATOR)}) || ".join(OPTION_KEY_COLUMNS)
 
 
 class SearchableLot:
@@ -24,12 +28,14 @@ class SearchableLot:
     mileage_km: Mapped[int]
     first_registration: Mapped[date]
     is_withdrawn: Mapped[bool]
+    # Grouping by this one column is several times cheaper than grouping by the five that it joins.
+    option_key: Mapped[str] = mapped_column(Computed(OPTION_KEY_SQL, persisted=True))
+    make: Mapped[str]
     fuel: Mapped[str]
     gearbox: Mapped[str]
     body_type: Mapped[str]
     country: Mapped[str]
     vat_regime: Mapped[str]
-    make: Mapped[str]
     make_key: Mapped[str]
     model: Mapped[str]
     model_key: Mapped[str]

@@ -112,6 +112,8 @@ EXECUTE FUNCTION index_updated_auction();
 def upgrade() -> None:
     # The free space in each page keeps the updates of bids heap-only.
     op.execute("ALTER TABLE open_lots SET (fillfactor = 90, autovacuum_vacuum_scale_factor = 0.05)")
+    # A summary then starts its workers once, for whole branches, instead of once for every scan.
+    op.execute("ALTER TABLE open_lots SET (parallel_workers = 0)")
     op.execute(CREATE_TEXT_FUNCTIONS)
     op.execute(CREATE_INDEX_LOTS)
     op.execute(CREATE_TRIGGERS)
@@ -123,4 +125,4 @@ def downgrade() -> None:
         DROP FUNCTION index_updated_auction, index_price_and_end, index_updated_vehicle,
             index_inserted_vehicles, index_lots, build_search_vector, split_words CASCADE
     """)
-    op.execute("ALTER TABLE open_lots RESET (fillfactor, autovacuum_vacuum_scale_factor)")
+    op.execute("ALTER TABLE open_lots RESET (fillfactor, autovacuum_vacuum_scale_factor, parallel_workers)")
