@@ -3,16 +3,16 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lotlane.auctions.models import Vehicle
 from lotlane.core.database import Base
 
+# The parts of `option_key`, as `index_lots` joins them.
 OPTION_KEY_COLUMNS = ("fuel", "gearbox", "country", "vat_regime", "body_type")
 OPTION_KEY_SEPARATOR = "\x1f"
-OPTION_KEY_SQL = f" || chr({ord(OPTION_KEY_SEPARATOR)}) || ".join(OPTION_KEY_COLUMNS)
 
 
 class SearchableLot:
@@ -29,7 +29,7 @@ class SearchableLot:
     first_registration: Mapped[date]
     is_withdrawn: Mapped[bool]
     # Grouping by this one column is several times cheaper than grouping by the five that it joins.
-    option_key: Mapped[str] = mapped_column(Computed(OPTION_KEY_SQL, persisted=True))
+    option_key: Mapped[str]
     make: Mapped[str]
     fuel: Mapped[str]
     gearbox: Mapped[str]

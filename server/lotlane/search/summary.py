@@ -11,8 +11,10 @@ from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     CompoundSelect,
+    Double,
     FromClause,
     Integer,
     Select,
@@ -21,22 +23,21 @@ from sqlalchemy import (
     cast,
     func,
     literal,
-    literal_column,
     select,
     union_all,
 )
 
 from lotlane.core.context import AppContext
 from lotlane.core.text import normalize_text
-from lotlane.search.filters import Operands, build_condition, build_operands, get_searched_lots
 from lotlane.search.distribution import build_price_histogram, calculate_median
+from lotlane.search.filters import Operands, build_condition, build_operands, get_searched_lots
 from lotlane.search.models import OPTION_KEY_COLUMNS, OPTION_KEY_SEPARATOR
 from lotlane.search.schemas import FacetOption, Facets, SearchCriteria, SearchSummary
 
 ENDING_SOON_PERIOD = timedelta(hours=24)
 OPTION_FACET_NAMES = (*OPTION_KEY_COLUMNS, "auction_status")
 # These percentiles are the two middle values of an even count, and the middle value of an odd count.
-MIDDLE_PERCENTILES = literal_column("ARRAY[0.5, 0.500000001]::float8[]")
+MIDDLE_PERCENTILES = literal([0.5, 0.500000001], ARRAY(Double))
 
 Branch = Select[str, Any]
 

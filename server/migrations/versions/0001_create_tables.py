@@ -366,15 +366,7 @@ def upgrade() -> None:
         sa.Column("mileage_km", sa.Integer(), nullable=False),
         sa.Column("first_registration", sa.Date(), nullable=False),
         sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
-        sa.Column(
-            "option_key",
-            sa.Text(),
-            sa.Computed(
-                "fuel || chr(31) || gearbox || chr(31) || country || chr(31) || vat_regime || chr(31) || body_type",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
+        sa.Column("option_key", sa.Text(), nullable=False),
         sa.Column("make", sa.Text(), nullable=False),
         sa.Column("fuel", sa.Text(), nullable=False),
         sa.Column("gearbox", sa.Text(), nullable=False),
@@ -411,15 +403,7 @@ def upgrade() -> None:
         sa.Column("mileage_km", sa.Integer(), nullable=False),
         sa.Column("first_registration", sa.Date(), nullable=False),
         sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
-        sa.Column(
-            "option_key",
-            sa.Text(),
-            sa.Computed(
-                "fuel || chr(31) || gearbox || chr(31) || country || chr(31) || vat_regime || chr(31) || body_type",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
+        sa.Column("option_key", sa.Text(), nullable=False),
         sa.Column("make", sa.Text(), nullable=False),
         sa.Column("fuel", sa.Text(), nullable=False),
         sa.Column("gearbox", sa.Text(), nullable=False),

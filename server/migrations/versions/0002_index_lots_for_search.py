@@ -30,7 +30,7 @@ RETURN setweight(to_tsvector('simple', make_key), 'A')
 COLUMNS = """
     id, auction_id, starts_at, lot_ends_at, published_at, price_eur, mileage_km, first_registration,
     is_withdrawn, fuel, gearbox, body_type, country, vat_regime, make, make_key, model, model_key,
-    search_vector
+    option_key, search_vector
 """
 
 CREATE_INDEX_LOTS = f"""
@@ -44,6 +44,7 @@ BEGIN
             coalesce(current_bid_eur, start_price_eur) AS price_eur, mileage_km, first_registration,
             status, status = 'withdrawn' AS is_withdrawn, fuel, gearbox, body_type,
             location_country AS country, vat_regime, make, make_key, model, model_key,
+            concat_ws(chr(31), fuel, gearbox, location_country, vat_regime, body_type) AS option_key,
             build_search_vector(
                 make_key, model_key, variant, concat_ws(' ', fuel, gearbox, body_type)
             ) AS search_vector

@@ -44,6 +44,7 @@ export function SaveSearchSheet({ isOpen, criteria, onClose }: Props) {
   if (draft.criteria !== criteria) {
     setDraft(createDraft(criteria));
   }
+  const excludesUpcoming = criteria.auctionStatus?.includes('upcoming') === false;
   const canSave = isOnline && draft.name.trim() !== '';
 
   async function saveSearch(): Promise<void> {
@@ -101,6 +102,9 @@ export function SaveSearchSheet({ isOpen, criteria, onClose }: Props) {
           onChange={alertEnabled => setDraft({ ...draft, alertEnabled })}
         />
       </Row>
+      {draft.alertEnabled && excludesUpcoming && (
+        <Notice tone="accent" message={t('savedSearches.upcomingHint')} />
+      )}
       {error && (
         <Notice tone="danger" title={t('savedSearches.saveFailed')} message={getErrorMessage(error)} />
       )}

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { expect, signIn, test } from '../support/app';
+import { createBuyer } from '../support/backend';
+import { accounts, captureScreen } from '../support/screenshots';
+
+const SAVED_SEARCHES_PATH = '/favourites?section=savedSearches';
+const SEARCH_REQUEST_PATTERN = /\/vehicles(\/summary)?(\?|$)/;
+
+async function fillRange(page: Page, minimum: string, maximum: string): Promise<void> {
+  await page.getByTestId('range-minimum').fill(minimum);
+  await page.getByTestId('range-maximum').fill(maximum);
+}
+
+test('filters and results', async ({ page }) => {
+  await signIn(page, accounts.buyer, '/search');
+  await captureScreen(page, '05b-search-unfiltered');
+  await page.getByTestId('open-filters').click();
+  await page.getByTestId('filter-make').click();
+  await captureScreen(page, '06b-filter-makes');
+  await page.getByTestId('close-filter-page').click();
+  await page.getByTestId('filter-registration').click();
+  await fillRange(page, '2024', '2019');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, '06c-filter-range-invalid');
+  await fillRange(page, '2019', '2024');
+  await page.getByTestId('close-filter-page').click();
+  await page.getByTestId('filter-price').click();
+  await fillRange(page, '6000', '22000');
+  await page.getByTestId('close-filter-page').click();
+  await page.getByRole('combobox').first().selectOption('diesel');
+  await page.getByTestId('option-estate').click();
+  await captureScreen(page, '06-filter-sheet');
+  await page.getByTestId('apply-filters').click();
+  await captureScreen(page, '05-search-results');
+  await page.getByTestId('save-search').click();
+  await captureScreen(page, '05c-save-search');
+});
+
+test('typed search', async ({ page }) => {
+  await signIn(page, accounts.buyer, '/search?focus=query');
+  await captureScreen(page, '05d-search-examples');
+  await page.getByRole('searchbox').fill('vw');
+  await captureScreen(page, '05e-search-suggestions');
+  await page.getByRole('searchbox').fill('trabant');
+  await page.keyboard.press('Enter');
+  await captureScreen(page, '05f-search-no-results');
+});
+
+test('loading and failure', async ({ page }) => {
+  const failure = Promise.withResolvers<void>();
+  await page.route(SEARCH_REQUEST_PATTERN, async route => {
+    await failure.promise;
+    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
+  });
+  await signIn(page, accounts.buyer, '/search');
+  await captureScreen(page, '21-loading-skeleton');
+  failure.resolve();
+  await captureScreen(page, '05g-search-error');
+});
+
+test('saved searches', async ({ page }) => {
+  await signIn(page, accounts.buyer, SAVED_SEARCHES_PATH);
+  await expect(page.getByTestId('saved-search-menu').first()).toBeVisible();
+  await captureScreen(page, '16-saved-searches');
+  await page.getByTestId('saved-search-menu').first().click();
+  await captureScreen(page, '16b-saved-search-menu');
+  await page.getByTestId('delete-search').click();
+  await captureScreen(page, '16c-saved-search-delete');
+});
+
+test('no saved searches', async ({ page }) => {
+  await signIn(page, await createBuyer(), SAVED_SEARCHES_PATH);
+  await captureScreen(page, '16d-saved-searches-empty');
+});
