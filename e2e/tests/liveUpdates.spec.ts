@@ -17,12 +17,12 @@ const ABOUT_TWO_MINUTES = /^1m 5\ds$/;
 test('acceptance check 4: a bid 60 s before the end extends the countdown to about 120 s', async ({
   page,
 }) => {
-  await signIn(page, await createBuyer());
+  const buyer = await createBuyer();
   const lotId = await createLot(
     { lotEndsAt: formatTimeFromNow(60) },
     await createAuction({ extensionSec: 120 }),
   );
-  await page.goto(`/vehicles/${lotId}`);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await expect(findText(page, /^0m \d\ds$/)).toBeVisible();
   await placeSuggestedBid(page);
   await expect(findText(page, ABOUT_TWO_MINUTES)).toBeVisible();
