@@ -13,6 +13,7 @@ test('acceptance check 1: a suspended company gets the message and does not reac
 
 test('the session survives a restart of the app', async ({ page }) => {
   await signIn(page, await createBuyer());
+  await expect.poll(() => page.evaluate('services.tokenStorage.load()')).not.toBeNull();
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
 });

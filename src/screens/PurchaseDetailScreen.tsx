@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { ClaimActionBar } from '../components/claim/ClaimActionBar';
 import { ClaimList } from '../components/claim/ClaimList';
 import { ErrorView } from '../components/common/ErrorView';
@@ -62,7 +62,9 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
   return (
     <Screen>
       <StackHeader title={t('purchases.detailTitle')} subtitle={subtitle}>
-        <PurchaseStatusBadge status={purchase.status} />
+        <View style={styles.badge}>
+          <PurchaseStatusBadge status={purchase.status} />
+        </View>
       </StackHeader>
       <ScreenContent
         refreshControl={
@@ -83,3 +85,5 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { maxWidth: '44%' } });

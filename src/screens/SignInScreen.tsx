@@ -1,7 +1,7 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
 import { SignInForm } from '../components/auth/SignInForm';
 import { SignInHero } from '../components/auth/SignInHero';
 import { AppText } from '../components/common/AppText';
@@ -19,10 +19,14 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sessionStarted } from '../store/sessionSlice';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 
+// Below this window height, the headline shrinks so that the button shows without scrolling.
+const COMPACT_HEIGHT = 720;
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { websiteUrl } = useServices();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const { user, interruptionCode } = useAppSelector(state => state.session);
   const [signIn, { error, isLoading, reset }] = authApi.useSignInMutation();
   const [email, setEmail] = useState(user?.email ?? '');
@@ -55,10 +59,10 @@ export function SignInScreen() {
           <SignInNotice code={noticeCode} />
         ) : (
           <Column gap="sm">
-            <AppText variant="display" role="heading">
+            <AppText variant={isCompact ? 'titleLarge' : 'display'} role="heading">
               {t('auth.headline')}
             </AppText>
-            <AppText color="textSecondary">{t('auth.tagline')}</AppText>
+            {!isCompact && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
           </Column>
         )}
         <SignInForm

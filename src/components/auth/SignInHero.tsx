@@ -26,6 +26,6 @@ export function SignInHero() {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, marginBottom: -spacing.xl },
-  frame: { flexGrow: 1, minHeight: 150, marginHorizontal: -spacing.xxl, overflow: 'hidden' },
+  frame: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.xxl, overflow: 'hidden' },
   photo: { position: 'absolute', left: 0, top: 0, width: '100%', height: '100%' },
 });
