@@ -1,27 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { QuoteInput, TransportOrderInput, TransportOrderResponse } from '../services/api/schema';
+import type { TransportOrderInput, TransportOrderResponse } from '../services/api/schema';
 
-export type TransportChoice = Omit<QuoteInput, 'vehicleId'>;
 export type DeliveryDetails = Required<Omit<TransportOrderInput, 'quoteId'>>;
 
 interface TransportState {
-  /** What the calculator opens with. */
-  lastChoice: TransportChoice | null;
   /** Fills the form of the next booking. */
   lastOrder: TransportOrderResponse | null;
   /** The edited fields of each booking form, by vehicle and destination. */
   drafts: Record<string, Partial<DeliveryDetails> | undefined>;
 }
 
-const initialState: TransportState = { lastChoice: null, lastOrder: null, drafts: {} };
+const initialState: TransportState = { lastOrder: null, drafts: {} };
 
 export const transportSlice = createSlice({
   name: 'transport',
   initialState,
   reducers: {
-    transportChosen(state, { payload }: PayloadAction<TransportChoice | null>) {
-      state.lastChoice = payload;
-    },
     bookingDraftChanged(
       state,
       { payload }: PayloadAction<{ draftKey: string; changes: Partial<DeliveryDetails> }>,
@@ -35,4 +29,4 @@ export const transportSlice = createSlice({
   },
 });
 
-export const { transportChosen, bookingDraftChanged, transportBooked } = transportSlice.actions;
+export const { bookingDraftChanged, transportBooked } = transportSlice.actions;

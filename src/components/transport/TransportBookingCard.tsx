@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../i18n/labels';
 import type { PurchaseResponse, TransportOrderResponse } from '../../services/api/schema';
 import { transportApi } from '../../services/api/transportApi';
 import { useAppDispatch } from '../../store/hooks';
-import { transportChosen } from '../../store/transportSlice';
+import { saveTransportChoice } from '../../store/transportChoice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -44,7 +44,7 @@ export function TransportBookingCard({ purchase }: { purchase: PurchaseResponse 
   function openCalculator(): void {
     if (order) {
       const { destCountry, destPostcode, service } = order.quote;
-      dispatch(transportChosen({ destCountry, destPostcode, service }));
+      dispatch(saveTransportChoice({ destCountry, destPostcode, service }));
     }
     navigation.navigate('TransportCalculator', { vehicleId: vehicle.id });
   }

@@ -1,7 +1,7 @@
 import { profileApi } from '../../services/api/profileApi';
 import type { DestinationInput } from '../../services/api/transportApi';
 import { useAppDispatch } from '../../store/hooks';
-import { transportChosen } from '../../store/transportSlice';
+import { saveTransportChoice } from '../../store/transportChoice';
 
 export function useSaveDeliveryAddress() {
   const dispatch = useAppDispatch();
@@ -14,7 +14,7 @@ export function useSaveDeliveryAddress() {
       deliveryPostcode: address?.destPostcode ?? null,
     });
     if (data) {
-      dispatch(transportChosen(null));
+      dispatch(saveTransportChoice(null));
     }
     return data !== undefined;
   }

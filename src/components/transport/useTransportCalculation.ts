@@ -5,7 +5,7 @@ import type { TransportService } from '../../services/api/schema';
 import { transportApi, type DestinationInput } from '../../services/api/transportApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
-import { transportChosen } from '../../store/transportSlice';
+import { loadTransportChoice, saveTransportChoice } from '../../store/transportChoice';
 import { getDefaultDestination } from './destinations';
 import { useSettledDestination } from './useSettledDestination';
 
@@ -13,7 +13,7 @@ import { useSettledDestination } from './useSettledDestination';
 export function useTransportCalculation(vehicleId: string) {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
-  const lastChoice = useAppSelector(state => state.transport.lastChoice);
+  const [lastChoice] = useState(() => dispatch(loadTransportChoice()));
   const [input, setInput] = useState<DestinationInput>(() => lastChoice ?? getDefaultDestination(user));
   const [service, setService] = useState<TransportService>(lastChoice?.service ?? 'standard');
   const settledInput = useSettledDestination(input);
@@ -26,7 +26,7 @@ export function useTransportCalculation(vehicleId: string) {
   useEffect(() => {
     if (currentData?.offer) {
       const { country, postcode } = currentData.destination;
-      dispatch(transportChosen({ destCountry: country, destPostcode: postcode, service }));
+      dispatch(saveTransportChoice({ destCountry: country, destPostcode: postcode, service }));
     }
   }, [currentData, dispatch, service]);
 
