@@ -3,6 +3,7 @@
 import csv
 import gzip
 import io
+import re
 import zipfile
 import zlib
 from collections import defaultdict
@@ -82,6 +83,8 @@ def read_geonames_rows(file: TextIO) -> Iterator[tuple[tuple[str, str], Centroid
         try:
             if len(columns) <= GEONAMES_LONGITUDE_INDEX:
                 raise ValueError(f"expected 12 tab-separated columns, found {len(columns)}")
+            if not re.fullmatch("[A-Z]{2}", columns[0]):
+                raise ValueError(f"country={columns[0]!r} is not two upper-case letters")
             if columns[0] in FORMATS_BY_COUNTRY and columns[GEONAMES_LATITUDE_INDEX]:
                 key, centroid = parse_geonames_row(columns)
                 yield (columns[0], key), centroid

@@ -65,6 +65,7 @@ def test_postcode_with_several_localities_takes_the_central_one(read_dump):
         ("", "no row with coordinates"),
         ("DE,50667,Köln\n", "line 1: expected 12 tab-separated columns, found 1"),
         (build_line() + build_line(postcode="1067"), "line 2: postcode='1067'"),
+        (build_line(country="de"), "line 1: country='de'"),
         (build_line(latitude="50,94"), "line 1: .*'50,94'"),
         (build_line(latitude="509.4"), "line 1: latitude=509.4"),
     ],
