@@ -29,8 +29,22 @@ export function buildOffer(overrides: Partial<TransportOffer> = {}): TransportOf
     tariffVersion: '2027.1',
     perKmEur: 0.62,
     expressFactor: 1.4,
-    standard: { service: 'standard', priceEur: 539, leadDays: 6, ...amounts, surchargeEur: 0, roundingEur: 0.96 },
-    express: { service: 'express', priceEur: 754, leadDays: 3, ...amounts, surchargeEur: 215.21, roundingEur: 0.75 },
+    standard: {
+      service: 'standard',
+      priceEur: 539,
+      leadDays: 6,
+      ...amounts,
+      surchargeEur: 0,
+      roundingEur: 0.96,
+    },
+    express: {
+      service: 'express',
+      priceEur: 754,
+      leadDays: 3,
+      ...amounts,
+      surchargeEur: 215.21,
+      roundingEur: 0.75,
+    },
     ...overrides,
   };
 }

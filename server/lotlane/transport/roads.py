@@ -2,7 +2,7 @@
 
 from array import array
 from collections import defaultdict
-from functools import lru_cache
+from functools import cache, lru_cache
 from math import asin, cos, dist, inf, radians, sin
 from typing import NamedTuple
 
@@ -23,6 +23,8 @@ MAX_DIRECT_DISTANCE_KM = 200
 FERRY_COST_FACTOR = 4.0
 FERRY_BOARDING_COST_KM = 50
 ACCESS_CACHE_SIZE = 20_000
+# An upper bound for a cell of one degree of latitude and longitude.
+CELL_DIAGONAL_KM = 158
 
 # Earth-centred coordinates in km, between which `math.dist` gives the chord length.
 Vector = tuple[float, float, float]
@@ -95,6 +97,7 @@ class RoadNetwork:
             self._nodes_by_landmass[node["landmass"]].append(index)
         graph = build_graph(nodes, self._vectors)
         self._path_tables = [calculate_path_table(graph, source) for source in graph]
+        self._get_cell_nodes = cache(self._find_cell_nodes)
         self._get_access_roads = lru_cache(ACCESS_CACHE_SIZE)(self._find_access_roads)
 
     def estimate_route(self, origin: Position, destination: Position) -> Route:
@@ -116,15 +119,33 @@ class RoadNetwork:
         is_direct = origin.landmass == destination.landmass and distance_km <= MAX_DIRECT_DISTANCE_KM
         return distance_km * LOCAL_ROAD_FACTOR if is_direct else inf
 
+    def _find_nodes_near(
+        self, position: Position, margin_km: float, nodes: list[int]
+    ) -> list[tuple[float, int]]:
+        """Return the chord length to each node up to `margin_km` beyond the nearest, nearest first."""
+        vector = convert_to_vector(position.latitude, position.longitude)
+        chords = sorted([(dist(vector, self._vectors[node]), node) for node in nodes])
+        max_chord_km = chords[0][0] + margin_km
+        return [chord for chord in chords if chord[0] <= max_chord_km]
+
+    def _find_cell_nodes(self, centre: Position) -> list[int]:
+        """Return every node at which a position in the one-degree cell around `centre` can join the graph."""
+        margin_km = ACCESS_MARGIN_KM + CELL_DIAGONAL_KM
+        chords = self._find_nodes_near(centre, margin_km, self._nodes_by_landmass[centre.landmass])
+        return [node for _, node in chords]
+
     def _find_access_roads(self, position: Position) -> list[tuple[int, float]]:
         """Return the nodes at which `position` joins the graph, each with its road distance in km."""
-        vector = convert_to_vector(position.latitude, position.longitude)
-        nodes = self._nodes_by_landmass[position.landmass]
-        # Up to 300 km, a chord is less than 0.01% shorter than the great circle.
-        chords_km = [dist(vector, self._vectors[node]) for node in nodes]
-        max_chord_km = min(chords_km) + ACCESS_MARGIN_KM
-        return [
-            (node, chord_km * LOCAL_ROAD_FACTOR)
-            for node, chord_km in zip(nodes, chords_km, strict=True)
-            if chord_km <= max_chord_km
-        ]
+        centre = Position(round(position.latitude), round(position.longitude), position.landmass)
+        roads: list[tuple[int, float]] = []
+        for chord_km, node in self._find_nodes_near(position, ACCESS_MARGIN_KM, self._get_cell_nodes(centre)):
+            # Up to 300 km, a chord is less than 0.01% shorter than the great circle.
+            road_km = chord_km * LOCAL_ROAD_FACTOR
+            costs_km = self._path_tables[node].costs_km
+            for nearer_node, nearer_km in roads:
+                if nearer_km + costs_km[nearer_node] <= road_km:
+                    # The detour through a nearer node is cheaper, so no path uses this road.
+                    break
+            else:
+                roads.append((node, road_km))
+        return roads

@@ -33,7 +33,9 @@ async function typePostcode(text: string) {
 test('shows both services to the delivery address, with the tariff version', async () => {
   await openCalculator();
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Standard.*€539.*About 6 days/);
-  expect(screen.getByRole('radio', { checked: false })).toHaveTextContent(/Express.*€754.*About 3 days · \+40%/);
+  expect(screen.getByRole('radio', { checked: false })).toHaveTextContent(
+    /Express.*€754.*About 3 days · \+40%/,
+  );
   expect(screen.getByText('Tariff 2027.1')).toBeVisible();
 });
 

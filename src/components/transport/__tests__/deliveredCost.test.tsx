@@ -19,7 +19,9 @@ async function pressButton(name: string | RegExp) {
 
 test('the vehicle shows transport and the total', async () => {
   await openVehicle(buildPricedTransport());
-  expect(screen.getByRole('button', { name: 'Transport estimate' })).toHaveTextContent(/Utrecht to Berlin.*€539.*€8,539 total/);
+  expect(screen.getByRole('button', { name: 'Transport estimate' })).toHaveTextContent(
+    /Utrecht to Berlin.*€539.*€8,539 total/,
+  );
 });
 
 test('the bid sheet adds transport to the amount', async () => {
