@@ -4,9 +4,18 @@ import { createAuction, createBuyer, createLot, formatTimeFromNow } from '../sup
 test('acceptance check 2: a new user sees empty states with a helpful action', async ({ page }) => {
   await signIn(page, await createBuyer());
 
-  await openTab(page, 'Favourites');
-  await expect(page.getByRole('heading', { name: 'No favourites yet' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Search vehicles' })).toBeEnabled();
+  for (const [tabName, sectionName, expectedTitle] of [
+    ['Favourites', 'Vehicles', 'No favourites yet'],
+    ['Favourites', 'Saved searches', 'No saved searches yet'],
+    ['Activity', 'Bids', 'No bids yet'],
+    ['Activity', 'Purchases', 'No purchases yet'],
+  ] as const) {
+    await openTab(page, tabName);
+    await page.getByRole('tab', { name: sectionName }).click();
+    await expect(page.getByRole('heading', { name: expectedTitle })).toBeVisible();
+    await page.getByRole('button', { name: 'Search vehicles' }).click();
+    await expect(page.getByRole('tab', { name: 'Search', exact: true, selected: true })).toBeVisible();
+  }
 });
 
 test('Home follows a new preferred make at once', async ({ page }) => {
