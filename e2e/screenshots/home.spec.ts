@@ -22,16 +22,15 @@ test('home', async ({ page }) => {
   await captureScreen(page, '02b-home-scrolled');
 });
 
-test('auctions', async ({ page }) => {
-  await signIn(page, accounts.buyer, '/auctions');
-  for (const status of ['live', 'upcoming', 'closed']) {
-    await page.goto(`/auctions?status=${status}`);
+for (const status of ['live', 'upcoming', 'closed']) {
+  test(`${status} auctions`, async ({ page }) => {
+    await signIn(page, accounts.buyer, `/auctions?status=${status}`);
     await expect(page.getByTestId('auction-list-item').first()).toBeVisible();
     await captureScreen(page, `03-auctions-${status}`);
     await page.getByTestId('auction-list-item').first().click();
     await captureScreen(page, `04-auction-detail-${status}`);
-  }
-});
+  });
+}
 
 test('auction without lots, and unknown auction', async ({ page }) => {
   const auctionId = await createAuction({ endsAt: formatTimeFromNow(30) });
@@ -44,12 +43,15 @@ test('auction without lots, and unknown auction', async ({ page }) => {
 test('profile', async ({ page }) => {
   await signIn(page, accounts.buyer, '/profile');
   await captureScreen(page, '18-profile');
-  for (const sheetName of ['preferred-makes', 'preferred-countries', 'language', 'sign-out']) {
-    await page.goto('/profile');
+});
+
+for (const sheetName of ['preferred-makes', 'preferred-countries', 'language', 'sign-out']) {
+  test(`${sheetName} sheet`, async ({ page }) => {
+    await signIn(page, accounts.buyer, '/profile');
     await page.getByTestId(sheetName).click();
     await captureScreen(page, `18-profile-${sheetName}`);
-  }
-});
+  });
+}
 
 test('loading', async ({ page }) => {
   await page.route(HOME_REQUESTS, () => undefined);

@@ -19,19 +19,19 @@ from lotlane.auctions.models import Auction
 from lotlane.core.context import AppContext
 
 LIVE_AUCTION_MINUTES_LEFT = [45, 75, 105, 150, 240, 420, 1320, 1620, 2640]
-# The hours until each auction starts, and the hours since it was published.
-UPCOMING_AUCTION_HOURS = [
-    (3, 120),
-    (18, 2),
-    (26, 96),
-    (43, 5),
-    (66, 9),
-    (90, 72),
-    (115, 54),
-    (140, 49),
-    (165, 30),
-    (190, 26),
-    (215, 21),
+# The days until each auction starts, its UTC hour, and the hours since it was published.
+UPCOMING_AUCTIONS = [
+    (1, 8, 2),
+    (1, 10, 96),
+    (1, 13, 120),
+    (2, 9, 1),
+    (3, 8, 3),
+    (4, 8, 72),
+    (5, 9, 54),
+    (6, 8, 49),
+    (7, 10, 30),
+    (8, 8, 26),
+    (9, 9, 21),
 ]
 CLOSED_AUCTION_DAYS_AGO = [1, 3, 6, 10, 12, 16, 21, 27]
 # The time to the end of an auction in which every lot still takes bids.
@@ -83,8 +83,8 @@ async def seed_open_auctions(context: AppContext, users: SeedUsers) -> None:
             bid_sequences = bid_sequences_by_index.get(index, [])
             tasks.create_task(seed_started_auction(context, users, index, ends_at, bid_sequences))
 
-    for index, (start_hours, age_hours) in enumerate(UPCOMING_AUCTION_HOURS, len(LIVE_AUCTION_MINUTES_LEFT)):
-        starts_at = now.replace(minute=0) + timedelta(hours=start_hours)
+    for index, (days, hour, age_hours) in enumerate(UPCOMING_AUCTIONS, len(LIVE_AUCTION_MINUTES_LEFT)):
+        starts_at = now.replace(hour=hour, minute=0) + timedelta(days=days)
         await seed_upcoming_auction(context, index, starts_at, now - timedelta(hours=age_hours))
 
 

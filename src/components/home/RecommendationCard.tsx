@@ -49,7 +49,8 @@ export const RecommendationCard = memo(function RecommendationCardView({
           </Row>
         </View>
         <Column gap="xs" style={styles.description}>
-          <AppText variant="titleMedium">{`${getVehicleName(vehicle)} ${vehicle.variant}`}</AppText>
+          <AppText variant="titleMedium">{getVehicleName(vehicle)}</AppText>
+          {vehicle.variant !== '' && <AppText variant="label">{vehicle.variant}</AppText>}
           <Row gap="sm">
             <Flag country={vehicle.locationCountry} />
             <AppText variant="numberCaption" color="textSecondary">
@@ -58,7 +59,7 @@ export const RecommendationCard = memo(function RecommendationCardView({
           </Row>
         </Column>
       </Touchable>
-      <Column gap="xs" style={styles.footer}>
+      <Column gap="md" style={styles.footer}>
         <Row wrap spread gap="xs">
           <AppText variant="caption" color="textTertiary">
             {t(lot.currentBidEur === null ? 'common.startPrice' : 'common.currentBid')}
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
   reason: { position: 'absolute', top: spacing.xl, left: spacing.lg, right: sizes.touchTarget + spacing.xl },
   favourite: { position: 'absolute', top: spacing.md, right: spacing.md },
   description: { marginTop: -spacing.xl, paddingHorizontal: spacing.xl },
-  footer: { padding: spacing.xl, paddingTop: spacing.md },
+  footer: { padding: spacing.xl, paddingTop: spacing.xs },
 });
