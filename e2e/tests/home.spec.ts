@@ -25,7 +25,7 @@ test('Home follows a new preferred make at once', async ({ page }) => {
   await page.getByRole('button', { name: /Preferred makes/ }).click();
   await page.getByRole('checkbox', { name: 'Alpine' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByRole('link', { name: /One of your preferred makes/ }).first()).toContainText(
     'Alpine A110',
   );
