@@ -82,7 +82,7 @@ describe('refetching a list of ten pages', () => {
     await jest.advanceTimersByTimeAsync(100);
     const { pages } = endpoint.select({})(store.getState()).data!;
     return {
-      requestCount: api.requests.length,
+      requestCount: api.findRequests('get', '/vehicles').length,
       loadedIds: pages.flatMap(page => page.items.map(item => item.id)),
       serverIds: vehicles.map(vehicle => vehicle.id),
     };
