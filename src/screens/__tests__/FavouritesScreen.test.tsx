@@ -7,6 +7,7 @@ import * as cardLayout from '../../components/vehicle/VehicleCardLayout';
 const ADD_LABEL = 'Add Volkswagen Golf to favourites';
 const REMOVE_LABEL = 'Remove Volkswagen Golf from favourites';
 const WRITE_DELAY_MS = 1000;
+const NO_CONTENT = '';
 
 /** An API with one vehicle, whose favourite writes take `WRITE_DELAY_MS`. */
 function createFavouritesApi(overrides) {
@@ -14,9 +15,11 @@ function createFavouritesApi(overrides) {
   const storeFavourite = isFavourite => async () => {
     await new Promise(resolve => setTimeout(resolve, WRITE_DELAY_MS));
     vehicle.isFavourite = isFavourite;
+    return NO_CONTENT;
   };
   const api = createFakeApi()
     .on('get', '/vehicles/{vehicle_id}', () => ({ ...vehicle }))
+    .on('get', '/vehicles/summary', () => new Promise(() => {}))
     .on('get', '/favourites', () => {
       const items = vehicle.isFavourite ? [{ ...vehicle }] : [];
       return { items, nextCursor: null, totalCount: items.length };
@@ -123,7 +126,7 @@ describe('list', () => {
     await pressButton(REMOVE_LABEL);
 
     expect(screen.queryByRole('link', { name: /Golf/ })).not.toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Vehicles 0' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Vehicles' })).toHaveTextContent('Vehicles0');
   });
 
   test('undo restores a vehicle that the server has already removed', async () => {
