@@ -1,4 +1,4 @@
-import { expect, findText, signIn, test } from '../support/app';
+import { expect, signIn, test } from '../support/app';
 import { createBuyer, createLot, submitBid } from '../support/backend';
 
 test('the bid history follows the bids of a rival', async ({ page }) => {
@@ -29,7 +29,7 @@ test('a swiped gallery opens at the visible photo', async ({ page }) => {
   await page.getByTestId('photo-pager').hover();
 
   await page.mouse.wheel(390, 0);
-  await expect(findText(page, '2 / 3')).toBeVisible();
+  await expect(page.getByText('2 / 3')).toBeVisible();
   await page.getByRole('button', { name: 'Open photo 2 of 3' }).click();
 
   await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeInViewport({ ratio: 0.9 });

@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    // Inset, so that the colour does not show through the antialiased corners of the closed card.
+    margin: spacing.xxs,
     marginLeft: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.danger,

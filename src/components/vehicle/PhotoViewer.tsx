@@ -56,7 +56,7 @@ export function PhotoViewer({ vehicle, damageReport, initialIndex }: Props) {
 
   return (
     <Column fill style={{ paddingBottom }}>
-      <StackHeader title={getVehicleName(vehicle)} subtitle={getPhotoLabel(index)}>
+      <StackHeader title={getPhotoLabel(index)} subtitle={getVehicleName(vehicle)}>
         <IconButton
           variant="outlined"
           icon={isZoomed ? ZoomOut : ZoomIn}

@@ -1,7 +1,7 @@
 import range from 'lodash-es/range';
 
 const MIN_MILEAGE_STEP_KM = 1000;
-const MAX_YEAR_LABEL_COUNT = 5;
+const MAX_YEAR_LABEL_COUNT = 6;
 
 /** Zero and two round values, of which the higher is at most `maxMileageKm` from 2,000 km on. */
 export function calculateMileageTicks(maxMileageKm: number): number[] {
