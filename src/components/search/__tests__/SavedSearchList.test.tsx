@@ -15,6 +15,8 @@ async function renderList() {
     })
     .on('delete', '/saved-searches/{search_id}', () => {
       searches = [];
+      // The body of a 204 response, as axios reports it.
+      return '';
     });
   await renderApp({ api, path: 'favourites?section=savedSearches' });
   return api;
