@@ -169,7 +169,7 @@ describe('an accepted bid', () => {
 
   async function bidAgain() {
     await pressButton('Bid again €8,100');
-    await pressButton(/^Confirm/);
+    await pressButton(/^Place binding bid/);
   }
 
   afterEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
