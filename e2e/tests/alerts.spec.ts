@@ -63,7 +63,7 @@ test('a withdrawal alerts the bidder, updates the screen and cancels the reminde
 
 test('a closing push opens its lot', async ({ page }) => {
   const buyer = await createBuyer();
-  await signIn(page, buyer);
+  await Promise.all([page.waitForResponse('**/device-token', { timeout: 0 }), signIn(page, buyer)]);
   const lotId = await createLot({ lotEndsAt: formatTimeFromNow(590) });
   await submitBid(buyer, lotId, 8000);
   await expect.poll(() => getDisplayedNotifications(page, 'closing_soon')).toHaveLength(1);
