@@ -31,9 +31,10 @@ async function captureVehicle(page: Page, lotId: string, name: string): Promise<
 }
 
 test('bid flow', async ({ page }) => {
-  await signIn(page, accounts.buyer);
   const lotId = await createOutbidLot();
-  await captureVehicle(page, lotId, '07-bid-bar-outbid');
+  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await expect(page.getByTestId('bid-price')).toBeVisible();
+  await captureScreen(page, '07-bid-bar-outbid');
   await page.getByTestId('open-bid-sheet').click();
   await captureScreen(page, '09-bid-sheet');
   await page.getByTestId('bid-amount').fill('14.250');
@@ -89,8 +90,9 @@ test('lost response', async ({ page }) => {
 test('rejected bid', async ({ page }) => {
   const [lotId, colleague] = [await createLot(), await createBuyer()];
   await submitBid(colleague, lotId, 8000);
-  await signIn(page, await createBuyer({ companyId: colleague.companyId }));
-  await captureVehicle(page, lotId, '07-bid-bar-colleague');
+  await signIn(page, await createBuyer({ companyId: colleague.companyId }), `/vehicles/${lotId}`);
+  await expect(page.getByTestId('bid-price')).toBeVisible();
+  await captureScreen(page, '07-bid-bar-colleague');
   await openConfirmation(page);
   await slideToConfirm(page);
   await expect(page.getByTestId('bid-result')).toBeVisible();

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, findText, openTab, placeSuggestedBid, signIn, slideToConfirm, test } from '../support/app';
 import {
   createAuction,
@@ -7,6 +8,16 @@ import {
   sendAsBuyer,
   submitBid,
 } from '../support/backend';
+
+async function openConfirmation(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Bid €/ }).click();
+  await page.getByRole('button', { name: /^Review bid/ }).click();
+}
+
+/** Publishes a lot without bids again, so that loading the app does not count against its time. */
+async function setTimeLeft(auctionId: string, lotId: string, timeLeftSec: number): Promise<void> {
+  await createLot({ id: lotId, lotEndsAt: formatTimeFromNow(timeLeftSec) }, auctionId);
+}
 
 test('acceptance check 3: €8,050 is refused with the minimum, and €8,100 leads', async ({ page }) => {
   const lotId = await createLot();
@@ -32,15 +43,12 @@ test("acceptance check 6: a bid over a colleague's leading bid is refused", asyn
 });
 
 test('acceptance check 9: a won lot appears as a purchase awaiting payment', async ({ page }) => {
-  const buyer = await createBuyer();
-  await signIn(page, buyer);
-  const lotId = await createLot(
-    { lotEndsAt: formatTimeFromNow(25) },
-    await createAuction({ extensionSec: 0 }),
-  );
-  await submitBid(await createBuyer(), lotId, 8000);
-  await page.goto(`/vehicles/${lotId}`);
-  await placeSuggestedBid(page);
+  const [buyer, auctionId] = [await createBuyer(), await createAuction({ extensionSec: 0 })];
+  const lotId = await createLot({}, auctionId);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
+  await openConfirmation(page);
+  await setTimeLeft(auctionId, lotId, 20);
+  await slideToConfirm(page);
   await expect(findText(page, 'Leading')).toBeVisible();
 
   await expect
@@ -53,9 +61,12 @@ test('acceptance check 9: a won lot appears as a purchase awaiting payment', asy
 });
 
 test('acceptance check 4: a bid with 60 s left moves the countdown to about 120 s', async ({ page }) => {
-  await signIn(page, await createBuyer());
-  await page.goto(`/vehicles/${await createLot({ lotEndsAt: formatTimeFromNow(60) })}`);
-  await placeSuggestedBid(page);
+  const auctionId = await createAuction({ extensionSec: 120 });
+  const lotId = await createLot({}, auctionId);
+  await signIn(page, await createBuyer(), `/vehicles/${lotId}`);
+  await openConfirmation(page);
+  await setTimeLeft(auctionId, lotId, 60);
+  await slideToConfirm(page);
   await expect(findText(page, /^(2m 00s|1m [45]\ds)$/)).toBeVisible();
 });
 
@@ -102,14 +113,14 @@ test('a check on one lot does not block a bid on another', async ({ page }) => {
 
 test('a maximum wins the lot one increment above a rival while the app is closed', async ({ page }) => {
   const [buyer, rival] = [await createBuyer(), await createBuyer()];
-  await signIn(page, buyer);
   const auctionId = await createAuction({ extensionSec: 0 });
-  const lotId = await createLot({ lotEndsAt: formatTimeFromNow(40) }, auctionId);
-  await page.goto(`/vehicles/${lotId}`);
+  const lotId = await createLot({}, auctionId);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await page.getByRole('button', { name: 'Bid €8,000' }).click();
   await page.getByRole('tab', { name: 'Bid up to' }).click();
   await page.getByLabel('Maximum amount').fill('9.777');
   await page.getByRole('button', { name: 'Review maximum of €9,777' }).click();
+  await setTimeLeft(auctionId, lotId, 25);
   await slideToConfirm(page);
   await expect(findText(page, 'Maximum set. You lead at €8,000.')).toBeVisible();
 

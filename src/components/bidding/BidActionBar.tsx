@@ -71,7 +71,7 @@ export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
 
   return (
     <ScreenFooter>
-      <BidStatusLine lot={lot} blocker={blocker} />
+      <BidStatusLine lot={lot} blocker={blocker} isPending={isPending} />
       {blocker === 'limitReached' && (
         <AppText variant="caption" color="warning">
           {t('bidding.bar.limitReached', { limit: formatEur(lot.bidLimitEur) })}

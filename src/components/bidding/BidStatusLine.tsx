@@ -12,8 +12,14 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { LabelledAmount } from './LabelledAmount';
 
+interface Props {
+  lot: LotState;
+  blocker: BidBlocker | null;
+  isPending: boolean;
+}
+
 /** The first line of the bid bar: where the company stands, and how long is left. */
-export function BidStatusLine({ lot, blocker }: { lot: LotState; blocker: BidBlocker | null }) {
+export function BidStatusLine({ lot, blocker, isPending }: Props) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const endTime = formatDayAndTime(lot.lotEndsAt);
@@ -40,6 +46,9 @@ export function BidStatusLine({ lot, blocker }: { lot: LotState; blocker: BidBlo
   }
 
   function renderDetail() {
+    if (isPending) {
+      return <Caption text={t('bidding.bar.pending')} />;
+    }
     if (lot.status === 'unsold') {
       return <Caption text={t('bidding.bar.unsold', { time: endTime })} />;
     }
