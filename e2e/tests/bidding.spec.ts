@@ -88,8 +88,12 @@ test('a bid is checked after the app is killed in mid-request', async ({ page })
   await page.route(`**/vehicles/${lotId}/bids`, route =>
     route.request().method() === 'POST' ? route.fetch() : route.continue(),
   );
+  // Keeps the first run of the app from learning the outcome after its timeout.
+  await page.route('**/bids/*', route => route.abort());
   await placeSuggestedBid(page);
   await expect.poll(() => sendAsBuyer(buyer, 'GET', `/vehicles/${lotId}`)).toMatchObject({ bidCount: 1 });
+  await page.goto('about:blank');
+  await page.unroute('**/bids/*');
   await page.goto('/');
   await expect(findText(page, 'Bid placed. You lead at €8,000.')).toBeVisible();
 });
