@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import omit from 'lodash-es/omit';
 import { Image } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildVehicle, formatTimeFromNow } from '../../../dev/fakes/records';
@@ -49,7 +50,7 @@ async function press(role, name) {
 
 describe('loading', () => {
   async function openVehicleFromFavourites(api) {
-    const { photoUrls, damageReport, maintenanceEntries, ...card } = buildVehicle({ isFavourite: true });
+    const card = omit(buildVehicle({ isFavourite: true }), 'photoUrls', 'damageReport', 'maintenanceEntries');
     api.on('get', '/favourites', () => ({ items: [card], nextCursor: null, totalCount: 1 }));
     await renderApp({ api, path: 'favourites' });
     await press('link', /Golf/);
