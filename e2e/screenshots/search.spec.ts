@@ -47,14 +47,15 @@ test('typed search', async ({ page }) => {
 });
 
 test('loading and failure', async ({ page }) => {
-  const failure = Promise.withResolvers<void>();
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
   await page.route(SEARCH_REQUEST_PATTERN, async route => {
-    await failure.promise;
+    await failure;
     await route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
   });
   await signIn(page, accounts.buyer, '/search');
   await captureScreen(page, '21-loading-skeleton');
-  failure.resolve();
+  failRequests();
   await captureScreen(page, '05g-search-error');
 });
 
