@@ -39,15 +39,21 @@ export class FakeApi {
   /** `slow` delays every response, `down` gives none, and `refusing` answers 503. */
   mode: 'normal' | 'slow' | 'down' | 'refusing' = 'normal';
   readonly requests: FakeRequest[] = [];
-  private routes: { method: Method; pattern: RegExp; handler: (request: never) => unknown }[] = [];
+  private routes: { method: Method; path: string; pattern: RegExp; handler: (request: never) => unknown }[] =
+    [];
 
-  /** A later handler takes precedence over an earlier one. */
+  /** A literal path takes precedence over a template, and a later handler over an earlier one. */
   on<Path extends keyof paths, Verb extends Method>(
     method: Verb,
     path: Path,
     handler: Handler<paths[Path][Verb]>,
   ): this {
-    this.routes.unshift({ method, pattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`), handler });
+    this.routes.unshift({
+      method,
+      path,
+      pattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`),
+      handler,
+    });
     return this;
   }
 
@@ -65,7 +71,7 @@ export class FakeApi {
     };
     this.requests.push(request);
     try {
-      return buildResponse(config, 200, await this.handleRequest(request));
+      return buildResponse(config, 200, (await this.handleRequest(request)) ?? '');
     } catch (error) {
       const response =
         error instanceof FakeApiError
@@ -90,9 +96,10 @@ export class FakeApi {
     if (this.mode === 'slow') {
       await new Promise<void>(resolve => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
     }
-    const route = this.routes.find(
+    const routes = this.routes.filter(
       ({ method, pattern }) => method === request.method && pattern.test(request.url),
     );
+    const route = routes.find(({ path }) => path === request.url) ?? routes[0];
     if (!route) {
       throw new FakeApiError(404, 'not_found');
     }

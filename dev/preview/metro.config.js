@@ -29,12 +29,7 @@ module.exports = mergeConfig(phoneConfig, {
     unstable_conditionNames: ['browser'],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
-        {
-          ...context,
-          preferNativePlatform: false,
-          // As on the phone: zod's `module` build has syntax that React Native's Babel preset rejects.
-          mainFields: moduleName === 'zod/mini' ? ['main'] : context.mainFields,
-        },
+        { ...context, preferNativePlatform: false },
         WEB_MODULES[moduleName] ?? moduleName,
         platform,
       ),

@@ -5,9 +5,6 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeApi } from '../fakes/FakeApi';
 import { advanceTime, createFakeApi } from './renderApp';
 
-/** The body that axios reports for status 204. */
-const NO_CONTENT = '' as unknown as void;
-
 /** A server whose inbox is `alerts`. Later changes to the array show in later responses. */
 export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
   function markRead(isSelected: (alert: AlertResponse) => boolean): void {
@@ -16,7 +13,6 @@ export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
       Infinity,
       ...alerts.map(alert => (isSelected(alert) ? { ...alert, read: true } : alert)),
     );
-    return NO_CONTENT;
   }
   return createFakeApi()
     .on('get', '/alerts', () => ({ items: [...alerts], nextCursor: null }))
@@ -24,7 +20,7 @@ export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
     .on('get', '/alerts/closing-reminders', () => ({ items: [] }))
     .on('post', '/alerts/read', () => markRead(() => true))
     .on('post', '/alerts/{alert_id}/read', ({ url }) => markRead(({ id }) => url === `/alerts/${id}/read`))
-    .on('put', '/device-token', () => NO_CONTENT);
+    .on('put', '/device-token', () => undefined);
 }
 
 /** Sends `alert` over the socket. A muted alert is addressed to no device. */

@@ -47,6 +47,7 @@ export async function signIn(page: Page, credentials: Credentials, path = '/'): 
   await page.goto(path);
   await submitSignInForm(page, credentials);
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+  await expect.poll(() => page.evaluate('window.services.tokenStorage.load()')).toMatch(/"accessToken":"/);
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {

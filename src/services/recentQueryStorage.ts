@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 
-const recentQueriesSchema = z.array(z.string());
+const recentQueriesSchema = s.array(s.string());
 
 function buildKey(userId: string): string {
   return `recentQueries:${userId}`;
@@ -10,7 +10,7 @@ function buildKey(userId: string): string {
 /** Unreadable data gives an empty list. */
 export async function loadRecentQueries(userId: string): Promise<string[]> {
   try {
-    return recentQueriesSchema.parse(JSON.parse((await AsyncStorage.getItem(buildKey(userId))) ?? '[]'));
+    return recentQueriesSchema.create(JSON.parse((await AsyncStorage.getItem(buildKey(userId))) ?? '[]'));
   } catch {
     return [];
   }

@@ -55,7 +55,7 @@ export function openAlert(alert: AlertResponse): AppThunk {
 
 export function openNotification(data: unknown): AppThunk {
   return dispatch => {
-    const target = notificationDataSchema.safeParse(data).data;
+    const [, target] = notificationDataSchema.validate(data);
     if (!target) {
       return;
     }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 import { authApi } from '../services/api/authApi';
 import { convertToApiError, isServerDown } from '../services/api/errors';
 import { buildAuthorizationHeaders } from '../services/api/httpClient';
@@ -9,15 +9,15 @@ import type { AppThunk } from './store';
 
 const REVOCATION_RETRY_DELAY_MS = 30_000;
 
-const storedSessionSchema = z.object({
-  accessToken: z.nullable(z.string()),
-  user: z.custom<UserResponse>(user => z.object({ id: z.string() }).safeParse(user).success),
+const storedSessionSchema = s.type({
+  accessToken: s.nullable(s.string()),
+  user: s.define<UserResponse>('user', user => s.is(user, s.type({ id: s.string() }))),
 });
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services }) => {
     try {
-      const session = storedSessionSchema.parse(JSON.parse((await services.tokenStorage.load()) ?? 'null'));
+      const session = storedSessionSchema.create(JSON.parse((await services.tokenStorage.load()) ?? 'null'));
       await dispatch(loadOfflineCache(session.user.id));
       dispatch(sessionRestored(session));
     } catch {

@@ -1,19 +1,19 @@
 // The calculator's last destination and service. The offline cache keeps them across restarts, per user.
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 import type { AppThunk } from './store';
 
 const CACHE_KEY = 'transportChoice';
 
-const choiceSchema = z.object({
-  destCountry: z.string(),
-  destPostcode: z.string(),
-  service: z.enum(['standard', 'express']),
+const choiceSchema = s.type({
+  destCountry: s.string(),
+  destPostcode: s.string(),
+  service: s.enums(['standard', 'express']),
 });
 
-export type TransportChoice = z.infer<typeof choiceSchema>;
+export type TransportChoice = s.Infer<typeof choiceSchema>;
 
 export function loadTransportChoice(): AppThunk<TransportChoice | undefined> {
-  return (_, __, { offlineCache }) => choiceSchema.safeParse(offlineCache.getEntry(CACHE_KEY)?.data).data;
+  return (_, __, { offlineCache }) => choiceSchema.validate(offlineCache.getEntry(CACHE_KEY)?.data)[1];
 }
 
 /** With null, the calculator opens with the delivery address again. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 import { getAlertText, getClosingText } from '../i18n/alertText';
 import type { AlertResponse, AlertType, ClosingReminder } from '../services/api/schema';
 import type { LocalNotification } from '../services/push/types';
@@ -6,13 +6,13 @@ import type { LocalNotification } from '../services/push/types';
 const BIDDING_TYPES: AlertType[] = ['outbid', 'closing_soon', 'won', 'lot_withdrawn'];
 const TYPES_WITH_ONE_NOTIFICATION_PER_LOT: AlertType[] = ['outbid', 'closing_soon'];
 
-const recordIdSchema = z.string().check(z.regex(/^[\w-]+$/));
+const recordIdSchema = s.pattern(s.string(), /^[\w-]+$/);
 
 /** The `data` of a pressed notification. A scheduled reminder has no `alertId`. */
-export const notificationDataSchema = z.object({
-  type: z.string(),
+export const notificationDataSchema = s.type({
+  type: s.string(),
   targetId: recordIdSchema,
-  alertId: z.optional(recordIdSchema),
+  alertId: s.optional(recordIdSchema),
 });
 
 export function getLotNotificationId(type: AlertType, vehicleId: string): string {

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from dev.mailer import PrintingMailer
 from dev.seed.acceptance import seed_acceptance_lots
 from dev.seed.accounts import seed_accounts
-from dev.seed.alerts import seed_alerts
+from dev.seed.alerts import mark_alerts_sent, seed_alerts
 from dev.seed.bookings import seed_bookings
 from dev.seed.favourites import seed_favourites
 from dev.seed.past_sales import seed_past_sales
@@ -42,6 +42,8 @@ async def seed_missing_data(context: AppContext) -> None:
         await seed_favourites(context, users)
         await seed_saved_searches(context, users)
         await seed_alerts(context, users)
+    else:
+        await mark_alerts_sent(context)
 
 
 async def seed_database(settings: Settings) -> None:

@@ -7,7 +7,6 @@ import * as cardLayout from '../../components/vehicle/VehicleCardLayout';
 const ADD_LABEL = 'Add Volkswagen Golf to favourites';
 const REMOVE_LABEL = 'Remove Volkswagen Golf from favourites';
 const WRITE_DELAY_MS = 1000;
-const NO_CONTENT = '';
 
 /** An API with one vehicle, whose favourite writes take `WRITE_DELAY_MS`. */
 function createFavouritesApi(overrides) {
@@ -15,7 +14,6 @@ function createFavouritesApi(overrides) {
   const storeFavourite = isFavourite => async () => {
     await new Promise(resolve => setTimeout(resolve, WRITE_DELAY_MS));
     vehicle.isFavourite = isFavourite;
-    return NO_CONTENT;
   };
   const api = createFakeApi()
     .on('get', '/vehicles/{vehicle_id}', () => ({ ...vehicle }))

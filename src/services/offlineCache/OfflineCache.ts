@@ -1,16 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 
 export const MAX_ENTRY_COUNT = 400;
 export const MAX_TOTAL_LENGTH = 3_000_000;
 // Android cannot read a row of more than 2 MB.
 const MAX_ENTRY_LENGTH = 400_000;
 
-const storedEntrySchema = z.object({
-  userId: z.string(),
-  appVersion: z.string(),
-  savedAtMs: z.number(),
-  data: z.unknown(),
+const storedEntrySchema = s.type({
+  userId: s.string(),
+  appVersion: s.string(),
+  savedAtMs: s.number(),
+  data: s.unknown(),
 });
 
 export interface CacheEntry {
@@ -18,9 +18,9 @@ export interface CacheEntry {
   data: unknown;
 }
 
-function parseEntry(text: string): z.infer<typeof storedEntrySchema> | undefined {
+function parseEntry(text: string): s.Infer<typeof storedEntrySchema> | undefined {
   try {
-    return storedEntrySchema.parse(JSON.parse(text));
+    return storedEntrySchema.create(JSON.parse(text));
   } catch {
     return undefined;
   }

@@ -1,18 +1,18 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as s from 'superstruct';
 
-const pendingBidSchema = z.object({
-  id: z.string(),
-  kind: z.enum(['bid', 'proxyBid', 'proxyCancellation']),
-  amountEur: z.number(),
-  vehicleId: z.string(),
-  vehicleName: z.string(),
-  sentAtMs: z.number(),
-  expiresAt: z.string(),
+const pendingBidSchema = s.type({
+  id: s.string(),
+  kind: s.enums(['bid', 'proxyBid', 'proxyCancellation']),
+  amountEur: s.number(),
+  vehicleId: s.string(),
+  vehicleName: s.string(),
+  sentAtMs: s.number(),
+  expiresAt: s.string(),
 });
 
 /** A request whose outcome is not yet known. It is stored to be checked, never to be sent again. */
-export type PendingBid = z.infer<typeof pendingBidSchema>;
+export type PendingBid = s.Infer<typeof pendingBidSchema>;
 export type BidKind = PendingBid['kind'];
 
 function openStorage(): AsyncStorage {
@@ -32,7 +32,7 @@ export async function loadPendingBids(userId: string): Promise<PendingBid[]> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(`${userId}:`));
   return Object.values(await storage.getMany(keys)).flatMap(text => {
     try {
-      return [pendingBidSchema.parse(JSON.parse(text ?? ''))];
+      return [pendingBidSchema.create(JSON.parse(text ?? ''))];
     } catch {
       return [];
     }
