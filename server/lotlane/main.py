@@ -9,6 +9,7 @@ from lotlane.accounts.router import router as accounts_router
 from lotlane.activity.router import router as activity_router
 from lotlane.alerts.router import router as alerts_router
 from lotlane.auction_overview.router import router as auction_overview_router
+from lotlane.bid_history.router import router as bid_history_router
 from lotlane.bidding.router import router as bidding_router
 from lotlane.bookings.router import router as bookings_router
 from lotlane.claims.router import router as claims_router
@@ -49,6 +50,7 @@ ROUTERS = [
     activity_router,
     alerts_router,
     auction_overview_router,
+    bid_history_router,
     bookings_router,
     claims_router,
     favourites_router,

@@ -3,14 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from lotlane.accounts.authentication import CurrentBuyer
-from lotlane.bid_history.router import router as bid_history_router
 from lotlane.core.context import Context
 from lotlane.core.pagination import Paging
 from lotlane.favourites import service
 from lotlane.favourites.schemas import FavouritePage
 
 router = APIRouter(tags=["favourites"])
-router.include_router(bid_history_router)
 
 
 @router.get("/favourites")

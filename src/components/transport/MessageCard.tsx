@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconTile } from './IconTile';
+import { IconTile } from '../common/IconTile';
 
 interface Props {
   icon: LucideIcon;

@@ -14,7 +14,7 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
 import { useDeliveryAddress } from './destinations';
-import { IconTile } from './IconTile';
+import { IconTile } from '../common/IconTile';
 
 export function TransportEstimateRow({ vehicle }: { vehicle: VehicleCard }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { TextLink } from '../common/TextLink';
 import { DeliveryAddressSheet } from './DeliveryAddressSheet';
 import { formatPickup, useDeliveryAddress } from './destinations';
 import { Footnote } from './Footnote';
-import { IconTile } from './IconTile';
+import { IconTile } from '../common/IconTile';
 import { SERVICE_ICONS } from './serviceIcons';
 
 function ServiceCell(props: { service: TransportService; priceEur: number; leadDays: number }) {

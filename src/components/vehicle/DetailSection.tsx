@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/headers';
 import { Column, Row } from '../common/layout';
-import { IconTile } from '../transport/IconTile';
+import { IconTile } from '../common/IconTile';
 
 interface Props {
   title: string;

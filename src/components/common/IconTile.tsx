@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, tones, type Tone } from '../../constants/theme';
-import { Icon } from '../common/Icon';
+import { Icon } from './Icon';
 
 export function IconTile({
   icon,
