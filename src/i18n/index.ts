@@ -1,7 +1,13 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { it } from './it';
+import { nl } from './nl';
+import { pl } from './pl';
 import { DEFAULT_LANGUAGE } from './languages';
 
 declare module 'i18next' {
@@ -11,7 +17,15 @@ declare module 'i18next' {
 }
 
 i18next.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: {
+    de: { translation: de },
+    en: { translation: en },
+    es: { translation: es },
+    fr: { translation: fr },
+    it: { translation: it },
+    nl: { translation: nl },
+    pl: { translation: pl },
+  },
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   // React Native renders text, not markup.
