@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { API_URL, PREVIEW_URL, stackEnvironment } from './e2e/support/stack.mjs';
@@ -11,7 +12,7 @@ if (!executablePath) {
 
 export default defineConfig({
   globalSetup: './e2e/support/buildPreview.mjs',
-  workers: 1,
+  workers: Math.min(3, availableParallelism() - 1) || 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
