@@ -15,6 +15,7 @@ export interface FakeRequest<Body = unknown> {
   url: string;
   query: Record<string, unknown>;
   body: Body;
+  onUploadProgress?: InternalAxiosRequestConfig['onUploadProgress'];
 }
 
 type Handler<Operation> = (
@@ -68,6 +69,7 @@ export class FakeApi {
       url: config.url ?? '',
       query: config.params ?? {},
       body,
+      onUploadProgress: config.onUploadProgress,
     };
     this.requests.push(request);
     try {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
-import { createAuction, createBuyer, formatTimeFromNow } from '../support/backend';
+import { createAuction, createBuyer, createLot, formatTimeFromNow, sendAsBuyer, upsertCompany } from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
@@ -82,4 +82,28 @@ test('offline', async ({ page, context }) => {
   await captureScreen(page, '02-home-offline');
   await page.getByTestId('open-profile').click();
   await captureScreen(page, '18-profile-offline');
+});
+
+test('long names and a broken photo', async ({ page }) => {
+  const companyId = await upsertCompany(undefined, {
+    name: 'Kraftfahrzeughandelsgesellschaft Niederrhein-Westmünsterland mbH & Co. KG',
+  });
+  const buyer = await createBuyer({ companyId, isAdmin: true, name: 'Maximiliane-Charlotte von Hohenzollern' });
+  const vehicle = {
+    make: 'Mercedes-AMG',
+    model: 'GLE Coupé 53 4MATIC+',
+    variant: 'Hybrid Premium Plus Night Edition 9G-TRONIC',
+    photoUrls: ['/sample-photos/missing.webp'],
+  };
+  const auctionId = await createAuction({ title: 'Leasingrückläufer Nordrhein-Westfalen, Firmenfahrzeuge' });
+  await sendAsBuyer(buyer, 'PUT', `/favourites/${await createLot(vehicle, auctionId)}`);
+  await sendAsBuyer(buyer, 'PATCH', '/me', { preferredMakes: [vehicle.make, 'Volkswagen', 'Alfa Romeo'] });
+  await signIn(page, buyer);
+  await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
+  await captureScreen(page, '02-home-long-names');
+  await page.getByTestId('open-profile').click();
+  await captureScreen(page, '18-profile-long-names');
+  await page.goto(`/auctions/${auctionId}`);
+  await expect(page.getByRole('link').first()).toBeAttached();
+  await captureScreen(page, '04-auction-detail-long-names');
 });

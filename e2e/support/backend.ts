@@ -104,11 +104,13 @@ export function submitBid(buyer: Credentials, vehicleId: string, amountEur: numb
 
 /** Lets `buyer` win a lot at €8,000. Returns the id of the purchase, which is also the vehicle's. */
 export async function createPurchase(buyer: Credentials, overrides: object = {}): Promise<string> {
+  // Hashing a password is slow, so sign-in precedes the few seconds in which the lot is open.
+  const { accessToken } = await sendRequest('', 'POST', '/auth/sign-in', buyer);
   const auctionId = await createAuction({ extensionSec: 0 });
   const vehicleId = await createLot({ lotEndsAt: formatTimeFromNow(4), ...overrides }, auctionId);
-  await submitBid(buyer, vehicleId, 8000);
+  await sendRequest(accessToken, 'POST', `/vehicles/${vehicleId}/bids`, { id: randomUUID(), amountEur: 8000 });
   await expect
-    .poll(() => sendAsBuyer(buyer, 'GET', `/vehicles/${vehicleId}`))
+    .poll(() => sendRequest(accessToken, 'GET', `/vehicles/${vehicleId}`))
     .toMatchObject({ status: 'sold' });
   return vehicleId;
 }

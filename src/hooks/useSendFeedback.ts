@@ -9,14 +9,15 @@ export function useSendFeedback(): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deviceInfo } = useServices();
-  const [getFeedbackAddress] = feedbackApi.useLazyGetFeedbackAddressQuery();
+  // Loads ahead of the press, so that the composer opens at once and also offline.
+  const { data: address, refetch } = feedbackApi.useGetFeedbackAddressQuery();
 
   return async () => {
     const subject = encodeURIComponent(t('feedback.mailSubject'));
     const versionLine = t('feedback.appVersion', { version: deviceInfo.getAppVersion() });
     const body = encodeURIComponent(`\r\n\r\n${versionLine}`);
     try {
-      const { email } = await getFeedbackAddress().unwrap();
+      const { email } = address ?? (await refetch().unwrap());
       await Linking.openURL(`mailto:${email}?subject=${subject}&body=${body}`);
     } catch {
       navigation.navigate('Feedback');

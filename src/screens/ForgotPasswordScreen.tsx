@@ -3,21 +3,21 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { EmailField } from '../components/auth/EmailField';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { Icon } from '../components/common/Icon';
 import { IconButton } from '../components/common/IconButton';
+import { IconTile } from '../components/common/IconTile';
 import { Column } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
-import { colors, radii, spacing, tones } from '../constants/theme';
+import { spacing } from '../constants/theme';
 import { getErrorMessage } from '../i18n/labels';
+import { getActiveLanguage } from '../i18n/languages';
 import { getApiError } from '../services/api/errors';
 import { passwordResetApi } from '../services/api/passwordResetApi';
-import type { Locale } from '../services/api/schema';
 import { isEmailAddress } from '../utils/isEmailAddress';
 
 interface Props {
@@ -28,11 +28,10 @@ interface Props {
 
 /** Sign-in shows this in its own place, outside the navigator. */
 export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [requestReset, { error, isLoading, isSuccess, reset }] =
     passwordResetApi.useRequestPasswordResetMutation();
   const [isValidationShown, setIsValidationShown] = useState(false);
-  const { foreground, background } = tones[isSuccess ? 'success' : 'accent'];
   const errorMessage =
     getApiError(error).code === 'rate_limited' ? t('auth.reset.rateLimited') : getErrorMessage(error);
 
@@ -47,7 +46,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   function submitForm(): void {
     setIsValidationShown(true);
     if (isEmailAddress(email) && !isLoading) {
-      requestReset({ email, locale: i18n.language as Locale });
+      requestReset({ email, locale: getActiveLanguage() });
     }
   }
 
@@ -55,9 +54,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
     <Screen>
       <ScreenContent contentContainerStyle={styles.content}>
         <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
-        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
-          <Icon icon={isSuccess ? MailCheck : KeyRound} size={28} color={foreground} />
-        </View>
+        <IconTile icon={isSuccess ? MailCheck : KeyRound} tone={isSuccess ? 'success' : 'accent'} size={56} />
         <Column gap="sm" aria-live="polite">
           <AppText variant="display" role="heading">
             {t(isSuccess ? 'auth.reset.sentTitle' : 'auth.reset.title')}
@@ -97,5 +94,4 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xxl, gap: spacing.xl },
-  emblem: { alignSelf: 'flex-start', marginTop: spacing.md, padding: spacing.xl, borderRadius: radii.pill },
 });

@@ -1,17 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { purchasesApi } from '../services/api/purchasesApi';
-import type { ClaimCategory, ClaimResponse } from '../services/api/schema';
-import type { LocalPhoto } from '../services/photoPicker/types';
-
-export interface ClaimDraft {
-  /** The claim's id. Every attempt sends the same one, so a retry stores one claim. */
-  id: string;
-  category: ClaimCategory | '';
-  description: string;
-  photos: LocalPhoto[];
-}
-
-type DraftsByPurchaseId = Record<string, ClaimDraft | undefined>;
+import type { ClaimResponse } from '../services/api/schema';
+import type { ClaimDraft, DraftsByPurchaseId } from '../services/claimDraftStorage';
 
 function removeSubmittedDraft(drafts: DraftsByPurchaseId, claim: ClaimResponse): void {
   if (drafts[claim.purchaseId]?.id === claim.id) {
@@ -26,6 +16,8 @@ export const claimDraftsSlice = createSlice({
     claimDraftChanged(drafts, { payload }: PayloadAction<{ purchaseId: string; draft: ClaimDraft }>) {
       drafts[payload.purchaseId] = payload.draft;
     },
+    /** A draft that the user began during loading takes precedence. */
+    claimDraftsRestored: (drafts, { payload }: PayloadAction<DraftsByPurchaseId>) => ({ ...payload, ...drafts }),
   },
   extraReducers: builder =>
     builder
@@ -41,5 +33,5 @@ export const claimDraftsSlice = createSlice({
   },
 });
 
-export const { claimDraftChanged } = claimDraftsSlice.actions;
+export const { claimDraftChanged, claimDraftsRestored } = claimDraftsSlice.actions;
 export const { selectClaimDraft } = claimDraftsSlice.selectors;

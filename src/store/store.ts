@@ -14,6 +14,7 @@ import { searchSlice } from './searchSlice';
 import { transportSlice } from './transportSlice';
 import { startAlertListeners } from './alertListeners';
 import { startBidListeners } from './bidListeners';
+import { startClaimDraftListeners } from './claimDraftListeners';
 import { startLanguageListeners } from './languageListeners';
 import { startLotListeners } from './lotListeners';
 import { lotsSlice } from './lotsSlice';
@@ -61,6 +62,7 @@ export function createStore(services: Services) {
   startLotListeners(startListening);
   startAlertListeners(startListening);
   startBidListeners(startListening);
+  startClaimDraftListeners(startListening);
   startLanguageListeners(startListening);
 
   return configureStore({

@@ -43,6 +43,7 @@ export function SignInForm({ email, isSubmitting, onEmailChange, onForgotPasswor
         onChangeText={onEmailChange}
         isValidationShown={isValidationShown}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <TextField

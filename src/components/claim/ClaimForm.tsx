@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
-import { MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from '../../constants/claims';
+import { CLAIM_CATEGORIES, MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from '../../constants/claims';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PurchaseResponse } from '../../services/api/schema';
@@ -10,19 +10,19 @@ import { Button } from '../common/Button';
 import { Card, cardStyles } from '../common/Card';
 import { CountedTextField } from '../common/CountedTextField';
 import { FieldError } from '../common/FieldError';
+import { FooterNote } from '../common/FooterNote';
 import { Column } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { ScreenContent, ScreenFooter } from '../common/Screen';
 import { SelectField } from '../common/SelectField';
 import { VehicleSummary } from '../vehicle/VehicleSummary';
 import { ClaimPhotoField } from './ClaimPhotoField';
-import { FooterNote } from '../common/FooterNote';
 import { UploadProgress } from './UploadProgress';
 import { useClaimDraft } from './useClaimDraft';
 import { useClaimRestriction } from './useClaimRestriction';
 import { useSubmitClaim } from './useSubmitClaim';
 
-const CATEGORY_OPTIONS = ['', 'damage', 'mileage', 'missing_item', 'documents', 'other'] as const;
+const CATEGORY_OPTIONS = ['', ...CLAIM_CATEGORIES] as const;
 
 export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
   const { t } = useTranslation();

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { MAX_PHOTO_COUNT } from '../../constants/claims';
+import type { ClaimDraft } from '../../services/claimDraftStorage';
 import type { LocalPhoto } from '../../services/photoPicker/types';
-import { claimDraftChanged, selectClaimDraft, type ClaimDraft } from '../../store/claimDraftsSlice';
+import { claimDraftChanged, selectClaimDraft } from '../../store/claimDraftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/store';
 import { createId } from '../../utils/createId';
 
-/** The draft lives in the store, so it survives leaving the form. */
+/** The draft is in the store and on disk, so it survives leaving the form and quitting the app. */
 export function useClaimDraft(purchaseId: string) {
   const store = useStore<RootState>();
   const [emptyDraft] = useState((): ClaimDraft => ({

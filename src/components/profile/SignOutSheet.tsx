@@ -18,7 +18,6 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
           <Button
             label={t('profile.signOut')}
             variant="danger"
-
             onPress={() => dispatch(signOut())}
           />
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildClaim, buildPurchase } from '../../../dev/fakes/purchaseRecords';
 import { buildUser } from '../../../dev/fakes/records';
@@ -21,12 +22,16 @@ async function pressButton(name) {
   await advanceTime(500);
 }
 
-async function openForm(handleClaim = ({ body }) => buildClaim({ id: body.getAll('id')[0] })) {
+function openPurchase({ handleClaim = ({ body }) => buildClaim({ id: body.getAll('id')[0] }), user } = {}) {
   const api = createFakeApi()
     .on('get', '/purchases/{purchase_id}', () => buildPurchase())
     .on('get', CLAIMS_PATH, () => ({ items: [], nextCursor: null }))
     .on('post', CLAIMS_PATH, handleClaim);
-  const app = await renderApp({ api, path: 'purchases/vehicle-1' });
+  return renderApp({ api, user, path: 'purchases/vehicle-1' });
+}
+
+async function openForm(handleClaim) {
+  const app = await openPurchase({ handleClaim });
   await pressButton('Report a claim');
   return app;
 }
@@ -154,6 +159,14 @@ test('shows the progress of an upload, which can be cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Submit claim' })).toBeEnabled();
 });
 
+test('shows the sent share of an upload', async () => {
+  const { api } = await openForm(() => new Promise(() => {}));
+  await fillForm();
+  await pressButton('Submit claim');
+  act(() => api.findRequests('post', '/purchases/vehicle-1/claims')[0].onUploadProgress({ progress: 0.456 }));
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 45 });
+});
+
 test('keeps the draft when the user leaves the form', async () => {
   await openForm();
   await fillForm();
@@ -170,4 +183,66 @@ test('keeps the draft when the session expires', async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
   await pressButton('Sign in');
   expect(getDescription()).toHaveDisplayValue(DESCRIPTION);
+});
+
+describe('after a restart', () => {
+  async function restartApp(options) {
+    screen.unmount();
+    return openPurchase(options);
+  }
+
+  test('the draft has its text', async () => {
+    await openForm();
+    await fillForm();
+    await restartApp();
+    await pressButton('Continue your claim');
+    expect(getDescription()).toHaveDisplayValue(DESCRIPTION);
+  });
+
+  test('a retry has the id of the failed upload', async () => {
+    const firstApp = await openForm(rejectWith(new Error('lost response')));
+    await fillForm();
+    await pressButton('Submit claim');
+    const { api } = await restartApp();
+    await pressButton('Continue your claim');
+    await pressButton('Submit claim');
+    expect(getSentForms(api)[0].getAll('id')).toEqual(getSentForms(firstApp.api)[0].getAll('id'));
+  });
+
+  test('the draft has the photos whose files still exist', async () => {
+    const [deletedPhoto, ...existingPhotos] = buildPhotos(3);
+    jest
+      .spyOn(Image, 'getSize')
+      .mockImplementation((uri, onSize, onError) => (uri === deletedPhoto.uri ? onError() : onSize(4, 3)));
+    const { services } = await openForm();
+    await fillForm();
+    await pickPhotos(services, 3);
+    const { api } = await restartApp();
+    await pressButton('Continue your claim');
+    await pressButton('Submit claim');
+    expect(getSentForms(api)[0].getAll('photos')).toEqual(existingPhotos);
+  });
+
+  test('a submitted claim leaves no draft', async () => {
+    await openForm();
+    await fillForm();
+    await pressButton('Submit claim');
+    await restartApp();
+    expect(screen.getByRole('button', { name: 'Report a claim' })).toBeVisible();
+  });
+
+  test('another user has no draft', async () => {
+    await openForm();
+    await fillForm();
+    await restartApp({ user: buildUser({ id: 'user-2' }) });
+    expect(screen.getByRole('button', { name: 'Report a claim' })).toBeVisible();
+  });
+
+  test('a start without a session deletes the draft', async () => {
+    await openForm();
+    await fillForm();
+    await restartApp({ user: null });
+    await restartApp();
+    expect(screen.getByRole('button', { name: 'Report a claim' })).toBeVisible();
+  });
 });

@@ -9,27 +9,36 @@ async function pressButton(name) {
   await advanceTime(1000);
 }
 
-async function startFeedback() {
+async function openProfile() {
   const api = createFakeApi()
     .on('get', '/feedback/address', () => ({ email: 'feedback@example.com' }))
     .on('post', '/feedback', () => '');
   await renderApp({ api, path: 'profile' });
-  await pressButton(/Send feedback/);
   return api;
 }
 
 async function fillForm() {
   Linking.openURL.mockRejectedValueOnce(new Error('no mail app'));
-  const api = await startFeedback();
+  const api = await openProfile();
+  await pressButton(/Send feedback/);
   fireEvent.changeText(screen.getByLabelText('Your message'), 'More vans, please.');
   return api;
 }
 
 test('opens the mail composer with the app version', async () => {
-  await startFeedback();
+  await openProfile();
+  await pressButton(/Send feedback/);
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     `mailto:feedback@example.com?subject=Lotlane%20app%20feedback&body=%0D%0A%0D%0AApp%20version%20${version}`,
   );
+});
+
+test('opens the mail composer while the server is down', async () => {
+  const api = await openProfile();
+  api.mode = 'down';
+  Linking.openURL.mockClear();
+  await pressButton(/Send feedback/);
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:feedback@example.com/));
 });
 
 test('sends the form when there is no mail app', async () => {
