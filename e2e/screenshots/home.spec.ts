@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
-import { createAuction, createBuyer, createLot, formatTimeFromNow, sendAsBuyer, upsertCompany } from '../support/backend';
+import {
+  createAuction,
+  createBuyer,
+  createLot,
+  formatTimeFromNow,
+  sendAsBuyer,
+  upsertCompany,
+} from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
@@ -88,7 +95,11 @@ test('long names and a broken photo', async ({ page }) => {
   const companyId = await upsertCompany(undefined, {
     name: 'Kraftfahrzeughandelsgesellschaft Niederrhein-Westmünsterland mbH & Co. KG',
   });
-  const buyer = await createBuyer({ companyId, isAdmin: true, name: 'Maximiliane-Charlotte von Hohenzollern' });
+  const buyer = await createBuyer({
+    companyId,
+    isAdmin: true,
+    name: 'Maximiliane-Charlotte von Hohenzollern',
+  });
   const vehicle = {
     make: 'Mercedes-AMG',
     model: 'GLE Coupé 53 4MATIC+',

@@ -5,7 +5,8 @@ import { createDeliveredPurchase } from '../support/purchases';
 import { accounts, captureScreen } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
-const DESCRIPTION = 'The rear door has a scratch of about 10 cm below the handle. It is not in the damage report.';
+const DESCRIPTION =
+  'The rear door has a scratch of about 10 cm below the handle. It is not in the damage report.';
 
 async function limitUploadSpeed(session, bytesPerSec) {
   await session.send('Network.enable');
@@ -88,7 +89,10 @@ test('claim upload', async ({ page, context }) => {
   const session = await context.newCDPSession(page);
   await limitUploadSpeed(session, 5000);
   await page.getByTestId('submit-claim').click();
-  await expect(page.getByRole('progressbar', { name: 'Sending your claim' })).toHaveAttribute('aria-valuenow', /^[1-9]\d$/);
+  await expect(page.getByRole('progressbar', { name: 'Sending your claim' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]\d$/,
+  );
   await limitUploadSpeed(session, 1);
   await captureScreen(page, '14d-claim-uploading');
 });

@@ -108,7 +108,10 @@ export async function createPurchase(buyer: Credentials, overrides: object = {})
   const { accessToken } = await sendRequest('', 'POST', '/auth/sign-in', buyer);
   const auctionId = await createAuction({ extensionSec: 0 });
   const vehicleId = await createLot({ lotEndsAt: formatTimeFromNow(4), ...overrides }, auctionId);
-  await sendRequest(accessToken, 'POST', `/vehicles/${vehicleId}/bids`, { id: randomUUID(), amountEur: 8000 });
+  await sendRequest(accessToken, 'POST', `/vehicles/${vehicleId}/bids`, {
+    id: randomUUID(),
+    amountEur: 8000,
+  });
   await expect
     .poll(() => sendRequest(accessToken, 'GET', `/vehicles/${vehicleId}`))
     .toMatchObject({ status: 'sold' });

@@ -34,13 +34,13 @@ test('Home follows a new preferred make at once', async ({ page }) => {
 test('an auction enters and leaves the Live tab without a refresh', async ({ page }) => {
   await signIn(page, await createBuyer());
   const title = 'Tallinn Express Sale';
-  const times = { startsAt: formatTimeFromNow(5), endsAt: formatTimeFromNow(20) };
+  const times = { startsAt: formatTimeFromNow(5), endsAt: formatTimeFromNow(30) };
   await createLot({}, await createAuction({ title, country: 'EE', ...times }));
   const row = page.getByRole('link', { name: title });
 
   await openTab(page, 'Auctions');
   await expect(row).toContainText('1 lot · Ends');
-  await expect(row).toBeHidden({ timeout: 40_000 });
+  await expect(row).toBeHidden({ timeout: 50_000 });
   await page.getByRole('tab', { name: 'Closed' }).click();
   await expect(row).toContainText('1 lot · Ended');
   await row.click();

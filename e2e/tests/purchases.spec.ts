@@ -62,3 +62,13 @@ test('a claim whose response is lost is stored once', async ({ page }) => {
   await expect(findText(page, 'Claim open')).toBeVisible();
   expect((await sendAsBuyer(buyer, 'GET', `/purchases/${purchaseId}/claims`)).items).toHaveLength(1);
 });
+
+test('a draft survives a restart of the app', async ({ page }) => {
+  const buyer = await createBuyer();
+  const path = `/purchases/${await createDeliveredPurchase(buyer, 1)}`;
+  await signIn(page, buyer, path);
+  await fillClaimForm(page);
+  await page.goto(path);
+  await page.getByRole('button', { name: 'Continue your claim' }).click();
+  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(DESCRIPTION);
+});

@@ -19,7 +19,7 @@ import { purchasesApi } from '../services/api/purchasesApi';
 
 export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'>) {
   const { t } = useTranslation();
-  const { formatLongDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const { purchaseId } = route.params;
   const { refetch: refetchPurchase, ...purchaseQuery } = purchasesApi.useGetPurchaseQuery(purchaseId);
   const { refetch: refetchClaims, ...claimsQuery } = purchasesApi.useListClaimsQuery(purchaseId);
@@ -53,7 +53,7 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
 
   const subtitle = t('purchases.detailSubtitle', {
     lotNumber: purchase.vehicle.lotNumber,
-    date: formatLongDate(purchase.wonAt),
+    date: formatShortDate(purchase.wonAt),
   });
   const claimList = (
     <ClaimList claims={claimsQuery.currentData?.items} error={claimsQuery.error} onRetry={refetchClaims} />

@@ -17,7 +17,10 @@ export const claimDraftsSlice = createSlice({
       drafts[payload.purchaseId] = payload.draft;
     },
     /** A draft that the user began during loading takes precedence. */
-    claimDraftsRestored: (drafts, { payload }: PayloadAction<DraftsByPurchaseId>) => ({ ...payload, ...drafts }),
+    claimDraftsRestored: (drafts, { payload }: PayloadAction<DraftsByPurchaseId>) => ({
+      ...payload,
+      ...drafts,
+    }),
   },
   extraReducers: builder =>
     builder

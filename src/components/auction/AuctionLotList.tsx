@@ -55,7 +55,7 @@ export function AuctionLotList({ auction, onRefresh }: Props) {
         <SectionHeader
           title={includesEndedLots ? lotCount : t('auctions.openLotCount', { count: auction.openLotCount })}
         >
-          <SortButton sort={sort} onChange={setSort} />
+          {auction.lotCount > 1 && <SortButton sort={sort} onChange={setSort} />}
         </SectionHeader>
       </Column>
       {!isClosed && auction.openLotCount < auction.lotCount && (

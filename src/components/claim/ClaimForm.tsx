@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { CLAIM_CATEGORIES, MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from '../../constants/claims';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PurchaseResponse } from '../../services/api/schema';
 import { countCharacters } from '../../utils/countCharacters';
@@ -28,6 +29,7 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
   const { t } = useTranslation();
   const { formatEur, formatLongDate } = useFormatters();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const restrictionText = useClaimRestriction(purchase);
   const unavailableReason = restrictionText ?? (isOnline ? undefined : t('claims.offline'));
   const { draft, updateDraft, addPhotos, removePhoto } = useClaimDraft(purchase.id);
@@ -58,6 +60,15 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
     if (draft.category) {
       submitClaim({ ...draft, category: draft.category, description: draft.description.trim() });
     }
+  }
+
+  function renderStatus(): ReactElement {
+    if (failure && !restrictionText) {
+      return <Notice tone="danger" title={t('claims.failedTitle')} message={failure.message} />;
+    }
+    return (
+      <FooterNote text={unavailableReason ?? t(hasFieldError ? 'claims.incomplete' : 'claims.oneAtATime')} />
+    );
   }
 
   return (
@@ -107,13 +118,8 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
           <UploadProgress progress={uploadProgress} onCancel={cancelUpload} />
         ) : (
           <>
-            {failure && !restrictionText ? (
-              <Notice tone="danger" title={t('claims.failedTitle')} message={failure.message} />
-            ) : (
-              <FooterNote
-                text={unavailableReason ?? t(hasFieldError ? 'claims.incomplete' : 'claims.oneAtATime')}
-              />
-            )}
+            {/* Above a keyboard, a small phone has no height left for the status and the description. */}
+            {!isKeyboardVisible && renderStatus()}
             <Button
               testID="submit-claim"
               label={t('claims.submit')}

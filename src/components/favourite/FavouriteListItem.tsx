@@ -13,7 +13,7 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { FavouriteCard } from './FavouriteCard';
 
-const ACTION_WIDTH = 88;
+const MIN_ACTION_WIDTH = 88;
 
 interface Props {
   vehicle: VehicleCard;
@@ -72,7 +72,8 @@ function SwipeableFavourite({ vehicle, onRemoved }: Props) {
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   action: {
-    width: ACTION_WIDTH,
+    minWidth: MIN_ACTION_WIDTH,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -15,11 +15,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
       onClose={onClose}
       footer={
         <>
-          <Button
-            label={t('profile.signOut')}
-            variant="danger"
-            onPress={() => dispatch(signOut())}
-          />
+          <Button label={t('profile.signOut')} variant="danger" onPress={() => dispatch(signOut())} />
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
       }

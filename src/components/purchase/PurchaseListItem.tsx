@@ -29,8 +29,8 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
         <Photo url={vehicle.photoUrl} style={styles.photo} />
         <Column fill gap="xs" style={styles.text}>
           <AppText variant="bodyStrong">{`${getVehicleName(vehicle)} ${vehicle.variant}`}</AppText>
-          <Row spread>
-            <Row fill gap="xs">
+          <Row spread wrap gap="xs">
+            <Row gap="xs">
               <Icon icon={Calendar} size={13} color="textSecondary" />
               <AppText variant="caption" color="textSecondary">
                 {t('purchases.wonOn', { date: formatShortDate(purchase.wonAt) })}

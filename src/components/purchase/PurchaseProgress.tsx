@@ -51,7 +51,7 @@ export function PurchaseProgress({ purchase }: { purchase: PurchaseResponse }) {
         const date = purchase[field] && formatShortDate(purchase[field]);
         const description = t(date ? 'purchases.stepDone' : 'purchases.stepPending', { step: label, date });
         return (
-          <Column key={field} fill gap="xxs" accessible role="group" aria-label={description}>
+          <Column key={field} gap="xxs" accessible role="group" aria-label={description} style={styles.step}>
             <Row style={styles.markerRow}>
               {renderLine(index)}
               <View style={[styles.marker, styles[state]]}>
@@ -74,6 +74,8 @@ export function PurchaseProgress({ purchase }: { purchase: PurchaseResponse }) {
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  // Starts from the label's width, so that a long word is not broken.
+  step: { flexGrow: 1, flexShrink: 1 },
   markerRow: { gap: 0, marginBottom: spacing.xs },
   line: { flex: 1, height: 2 },
   track: { backgroundColor: colors.borderStrong },

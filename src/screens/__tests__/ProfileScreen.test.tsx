@@ -91,6 +91,18 @@ describe('language', () => {
     expect(getSentChanges()).toEqual([{ locale }]);
   });
 
+  test("the first start shows the phone's language", async () => {
+    await renderProfile({ locale: null }, ['de']);
+    expect(screen.getByText('Profil und Einstellungen')).toBeOnTheScreen();
+  });
+
+  test('a choice translates the open screen', async () => {
+    await renderProfile();
+    await pressControl('button', /Language/);
+    await pressControl('radio', 'Deutsch');
+    expect(screen.getByText('Profil und Einstellungen')).toBeOnTheScreen();
+  });
+
   test('a choice is sent to the server', async () => {
     const { getSentChanges } = await renderProfile();
     await pressControl('button', /Language/);
