@@ -108,7 +108,7 @@ test('long names and a broken photo', async ({ page }) => {
   };
   const auctionId = await createAuction({ title: 'Leasingrückläufer Nordrhein-Westfalen, Firmenfahrzeuge' });
   await sendAsBuyer(buyer, 'PUT', `/favourites/${await createLot(vehicle, auctionId)}`);
-  await sendAsBuyer(buyer, 'PATCH', '/me', { preferredMakes: [vehicle.make, 'Volkswagen', 'Alfa Romeo'] });
+  await sendAsBuyer(buyer, 'PATCH', '/me', { preferredMakes: [vehicle.make, 'Lamborghini', 'Rolls-Royce'] });
   await signIn(page, buyer);
   await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
   await captureScreen(page, '02-home-long-names');
