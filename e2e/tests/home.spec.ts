@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, findText, openTab, signIn, test } from '../support/app';
 import { createAuction, createBuyer, createLot, formatTimeFromNow } from '../support/backend';
 
@@ -33,7 +34,7 @@ test('Home follows a new preferred make at once', async ({ page }) => {
 
 test('an auction enters and leaves the Live tab without a refresh', async ({ page }) => {
   await signIn(page, await createBuyer());
-  const title = 'Tallinn Express Sale';
+  const title = `Tallinn Sale ${randomUUID()}`;
   const times = { startsAt: formatTimeFromNow(5), endsAt: formatTimeFromNow(30) };
   await createLot({}, await createAuction({ title, country: 'EE', ...times }));
   const row = page.getByRole('link', { name: title });

@@ -20,6 +20,9 @@ import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { AuctionRules } from './AuctionRules';
 import { BrowseAuctionsButton } from './BrowseAuctionsButton';
 
+// A longer title gets a smaller font, so that the rules and the first lot stay in view.
+const MAX_DISPLAY_TITLE_LENGTH = 28;
+
 interface Props {
   auction: AuctionDetail;
   onRefresh: () => unknown;
@@ -47,7 +50,10 @@ export function AuctionLotList({ auction, onRefresh }: Props) {
           {`${getLabel('country', auction.country)} · ${lotCount}`}
         </AppText>
       </Row>
-      <AppText variant="display" role="heading">
+      <AppText
+        variant={auction.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'titleLarge' : 'display'}
+        role="heading"
+      >
         {auction.title}
       </AppText>
       <Column gap="md" style={styles.rules}>

@@ -16,12 +16,14 @@ export function AccountCard({ user }: { user: UserResponse }) {
       <Row gap="lg" style={styles.row}>
         <Avatar name={user.name} />
         <Column fill>
-          <AppText variant="titleSmall">{user.name}</AppText>
+          <Row wrap spread gap="xs">
+            <AppText variant="titleSmall">{user.name}</AppText>
+            {user.isAdmin && <Badge tone="accent" icon={Shield} label={t('profile.admin')} />}
+          </Row>
           <AppText variant="caption" color="textSecondary">
             {user.email}
           </AppText>
         </Column>
-        {user.isAdmin && <Badge tone="accent" icon={Shield} label={t('profile.admin')} />}
       </Row>
       <Divider />
       <Row wrap spread gap="xs" style={styles.row}>
