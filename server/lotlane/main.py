@@ -35,6 +35,8 @@ from lotlane.realtime.router import router as realtime_router
 from lotlane.recommendations.router import router as recommendations_router
 from lotlane.saved_searches.router import router as saved_searches_router
 from lotlane.search.router import router as search_router
+from lotlane.transport.centroids import PostcodeDataError
+from lotlane.transport.geography import load_geography
 from lotlane.transport.router import router as transport_router
 from lotlane.vehicles.router import router as vehicles_router
 
@@ -77,8 +79,18 @@ async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
     await app.state.context.close()
 
 
+def load_api_settings() -> Settings:
+    """Read the settings and the file that they name, or exit with a one-line message."""
+    settings = load_settings(Settings)
+    try:
+        load_geography(settings.postcode_data_path)
+    except PostcodeDataError as error:
+        raise SystemExit(f"Invalid settings. {error}") from None
+    return settings
+
+
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
-    settings = settings or load_settings(Settings)
+    settings = settings or load_api_settings()
     configure_logging(settings.log_level)
     app = FastAPI(
         title="Lotlane API",

@@ -1,12 +1,13 @@
 """The resources that one API or worker process shares between its requests and jobs."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from redis.asyncio import BlockingConnectionPool, Redis
 
+from lotlane.core.background_tasks import BackgroundTasks
 from lotlane.core.database import Database
 from lotlane.core.mail import Mailer, SmtpMailer
 from lotlane.core.settings import Settings
@@ -20,12 +21,14 @@ class AppContext:
     database: Database
     redis: Redis
     mailer: Mailer
+    background_tasks: BackgroundTasks = field(default_factory=BackgroundTasks)
 
     def build_channel_name(self, name: str) -> str:
         """Prefix `name` with the Redis index, because all indexes share one pub/sub namespace."""
         return f"lotlane:{self.redis.connection_pool.connection_kwargs.get('db', 0)}:{name}"
 
     async def close(self) -> None:
+        await self.background_tasks.wait_for_tasks()
         await self.redis.aclose()
         await self.database.engine.dispose()
 

@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECTION_TIMEOUT_SEC = 3
+# Both ends drop a TCP connection whose peer is unreachable for this long, which also releases its locks.
+PEER_TIMEOUT_SEC = 10
 
 
 class Base(DeclarativeBase):
@@ -42,6 +44,14 @@ def build_driver_url(database_url: str) -> URL:
 
 class Database:
     def __init__(self, database_url: str, pool_size: int, statement_timeout_sec: int) -> None:
+        session_settings = {
+            "timezone": "UTC",
+            "jit": "off",
+            "statement_timeout": f"{statement_timeout_sec}s",
+            "tcp_keepalives_idle": CONNECTION_TIMEOUT_SEC,
+            "tcp_keepalives_interval": CONNECTION_TIMEOUT_SEC,
+            "tcp_user_timeout": f"{PEER_TIMEOUT_SEC}s",
+        }
         self.engine = create_async_engine(
             build_driver_url(database_url),
             isolation_level="AUTOCOMMIT",
@@ -52,7 +62,10 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECTION_TIMEOUT_SEC,
-                "options": f"-c timezone=UTC -c jit=off -c statement_timeout={statement_timeout_sec}s",
+                "keepalives_idle": CONNECTION_TIMEOUT_SEC,
+                "keepalives_interval": CONNECTION_TIMEOUT_SEC,
+                "tcp_user_timeout": PEER_TIMEOUT_SEC * 1000,
+                "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
             },
         )
         self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")

@@ -51,6 +51,14 @@ def register_error_handlers(app: FastAPI) -> None:
         code = ERROR_CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
         return build_error_response(ApiError(code, error.detail, dict(error.headers or {})))
 
+    @app.exception_handler(exc.DataError)
+    async def handle_data_error(_: Request, error: exc.DataError) -> Response:
+        """Covers values that pass validation but not PostgreSQL, such as a huge integer in a cursor."""
+        logger.warning("value_refused_by_database", error_type=type(error.orig).__name__)
+        return build_error_response(
+            ApiError(ErrorCode.VALIDATION_FAILED, "A value of the request is out of range or malformed")
+        )
+
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> Response:

@@ -9,6 +9,7 @@ from dataclasses import dataclass
 import structlog
 from redis import RedisError
 from redis.asyncio import Redis
+from redis.exceptions import TimeoutError as RedisTimeoutError
 
 from lotlane.core.errors import ApiError, ErrorCode
 
@@ -45,6 +46,25 @@ class SessionRequestLimit:
             )
 
 
+class CircuitBreaker:
+    """Opens for `open_sec` after a timeout, so that not every request waits for a silent Redis."""
+
+    def __init__(self, open_sec: float) -> None:
+        self._open_sec = open_sec
+        self._closes_at = 0.0
+
+    @property
+    def is_open(self) -> bool:
+        return time.monotonic() < self._closes_at
+
+    def record_error(self, error: RedisError) -> None:
+        if isinstance(error, RedisTimeoutError):
+            self._closes_at = time.monotonic() + self._open_sec
+
+
+REDIS_BREAKER = CircuitBreaker(open_sec=10)
+
+
 @dataclass(frozen=True)
 class RateLimit:
     """Counts in Redis, and admits every attempt while Redis is unavailable."""
@@ -55,6 +75,8 @@ class RateLimit:
 
     async def count_attempt(self, redis: Redis, subject: str) -> None:
         """Count one attempt by `subject`, and raise `rate_limited` if it exceeds the limit."""
+        if REDIS_BREAKER.is_open:
+            return
         key = self._build_key(subject)
         try:
             pipeline = redis.pipeline()
@@ -62,16 +84,20 @@ class RateLimit:
             pipeline.incr(key)
             pipeline.ttl(key)
             _, attempt_count, remaining_sec = await pipeline.execute()
-        except RedisError:
+        except RedisError as error:
+            REDIS_BREAKER.record_error(error)
             logger.warning("rate_limit_not_counted", name=self.name)
             return
         if attempt_count > self.max_attempt_count:
             raise RateLimitedError(self.name, self.max_attempt_count, self.window_sec, remaining_sec)
 
     async def reset_attempts(self, redis: Redis, subject: str) -> None:
+        if REDIS_BREAKER.is_open:
+            return
         try:
             await redis.delete(self._build_key(subject))
-        except RedisError:
+        except RedisError as error:
+            REDIS_BREAKER.record_error(error)
             logger.warning("rate_limit_not_reset", name=self.name)
 
     def _build_key(self, subject: str) -> str:

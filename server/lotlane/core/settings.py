@@ -24,7 +24,8 @@ class Settings(DatabaseSettings):
     feedback_email: EmailStr
     public_url: HttpUrl
     upload_directory: Path
-    database_pool_size: int = Field(default=10, ge=1)
+    # A job holds its lock on one connection and works on another.
+    database_pool_size: int = Field(default=10, ge=2)
     log_level: Literal["debug", "info", "warning", "error"] = "info"
     postcode_data_path: Path | None = None
 

@@ -14,9 +14,10 @@ CLOSING_DELAY = Gauge(
 )
 PUSH_DELAY = Gauge("lotlane_push_delay_seconds", "Age of the oldest alert that is not yet pushed")
 
-SELECT_JOB_DELAYS = select(
-    select(func.now() - func.min(Vehicle.lot_ends_at)).where(text("status = 'open'")).scalar_subquery(),
-    select(func.now() - func.min(Alert.created_at)).where(Alert.pushed_at.is_(None)).scalar_subquery(),
+SELECT_OLDEST_DUE_TIMES = select(
+    func.now(),
+    select(func.min(Vehicle.lot_ends_at)).where(text("status = 'open'")).scalar_subquery(),
+    select(func.min(Alert.created_at)).where(Alert.pushed_at.is_(None)).scalar_subquery(),
 )
 
 
@@ -24,7 +25,7 @@ SELECT_JOB_DELAYS = select(
 async def get_metrics(context: Context) -> Response:
     """This process's request metrics and the delay of the background jobs, in Prometheus's text format."""
     async with context.database.connect() as connection:
-        delays = (await connection.execute(SELECT_JOB_DELAYS)).one()
-    for gauge, delay in zip((CLOSING_DELAY, PUSH_DELAY), delays, strict=True):
-        gauge.set(max(delay.total_seconds(), 0) if delay else 0)
+        now, *due_times = (await connection.execute(SELECT_OLDEST_DUE_TIMES)).one()
+    for gauge, due_at in zip((CLOSING_DELAY, PUSH_DELAY), due_times, strict=True):
+        gauge.set(max((now - due_at).total_seconds(), 0) if due_at else 0)
     return Response(generate_latest(), media_type=CONTENT_TYPE_LATEST)

@@ -18,9 +18,13 @@ LOT_LIST_ADAPTER = TypeAdapter(list[Lot])
 
 
 async def publish_lots(context: AppContext, lots: Sequence[Lot]) -> None:
+    """A silent Redis does not delay the caller's response."""
+    if lots:
+        await context.background_tasks.run_task(send_lots(context, lots))
+
+
+async def send_lots(context: AppContext, lots: Sequence[Lot]) -> None:
     """A Redis failure is only logged: the change is committed, and the app polls while Redis is down."""
-    if not lots:
-        return
     try:
         await context.redis.publish(
             context.build_channel_name(LOT_CHANNEL), LOT_LIST_ADAPTER.dump_json(list(lots))
