@@ -1,6 +1,6 @@
 import { expect, signIn, submitSignInForm, test } from '../support/app';
 import { createAuction, createBuyer, createLot, formatTimeFromNow, submitBid } from '../support/backend';
-import { denyNotificationPermission, getScheduledIds } from '../support/push';
+import { denyNotificationPermission, signInForPush } from '../support/push';
 import { accounts, captureScreen } from '../support/screenshots';
 
 function isInboxUrl(url: URL): boolean {
@@ -9,6 +9,7 @@ function isInboxUrl(url: URL): boolean {
 
 test('inbox', async ({ page, context }) => {
   await signIn(page, accounts.buyer!, '/alerts');
+  await expect(page.getByRole('button', { name: /^Unread: / }).first()).toBeVisible();
   await captureScreen(page, '17-alerts');
   await page.mouse.move(180, 500);
   await page.mouse.wheel(0, 600);
@@ -43,8 +44,7 @@ for (const lotCount of [1, 3]) {
       await submitBid(buyer, lotId, 14_100);
       lotIds.push(lotId);
     }
-    await signIn(page, buyer, '/auctions');
-    await expect.poll(() => getScheduledIds(page)).toHaveLength(lotCount);
+    await signInForPush(page, buyer, '/auctions');
     await Promise.all(lotIds.map(lotId => submitBid(rival, lotId, 14_200)));
     await expect(page.getByTestId('outbid-banner')).toBeVisible();
     await captureScreen(page, lotCount === 1 ? '22-outbid-banner' : '22-outbid-banner-several');

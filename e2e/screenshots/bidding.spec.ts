@@ -9,13 +9,22 @@ import {
   sendAsBuyer,
   sendAsOperator,
   submitBid,
+  type Credentials,
 } from '../support/backend';
-import { accounts, captureScreen } from '../support/screenshots';
+import { signInForPush } from '../support/push';
+import { captureScreen } from '../support/screenshots';
+
+let buyer: Credentials;
+let rival: Credentials;
+
+test.beforeEach(async () => {
+  [buyer, rival] = [await createBuyer(), await createBuyer()];
+});
 
 async function createOutbidLot(): Promise<string> {
   const lotId = await createLot({ startPriceEur: 14_100, lotEndsAt: formatTimeFromNow(290) });
-  await submitBid(accounts.buyer, lotId, 14_100);
-  await submitBid(accounts.rival, lotId, 14_200);
+  await submitBid(buyer, lotId, 14_100);
+  await submitBid(rival, lotId, 14_200);
   return lotId;
 }
 
@@ -32,7 +41,7 @@ async function captureVehicle(page: Page, lotId: string, name: string): Promise<
 
 test('bid flow', async ({ page }) => {
   const lotId = await createOutbidLot();
-  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await expect(page.getByTestId('bid-price')).toBeVisible();
   await captureScreen(page, '07-bid-bar-outbid');
   await page.getByTestId('open-bid-sheet').click();
@@ -55,8 +64,8 @@ test('bid flow', async ({ page }) => {
 
 test('maximum bid', async ({ page }) => {
   const lotId = await createLot({ startPriceEur: 14_200 });
-  await submitBid(accounts.buyer, lotId, 14_200);
-  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await submitBid(buyer, lotId, 14_200);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await page.getByTestId('edit-maximum').click();
   await page.getByTestId('review-bid').click();
   await captureScreen(page, '10d-maximum-confirmation');
@@ -69,9 +78,19 @@ test('maximum bid', async ({ page }) => {
   await captureScreen(page, '10f-maximum-cancellation');
 });
 
+test('outbid on another lot while the sheet is open', async ({ page }) => {
+  const otherLotId = await createLot({ make: 'Škoda', model: 'Octavia Combi' });
+  await submitBid(buyer, otherLotId, 8000);
+  await signInForPush(page, buyer, `/vehicles/${await createLot()}`);
+  await openConfirmation(page);
+  await submitBid(rival, otherLotId, 8100);
+  await expect(page.getByTestId('compact-outbid-banner')).toBeVisible();
+  await captureScreen(page, '22e-outbid-above-sheet');
+});
+
 test('lost response', async ({ page }) => {
   const lotId = await createLot({ startPriceEur: 14_300 });
-  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await page.route(`**/vehicles/${lotId}/bids`, route =>
     route.request().method() === 'POST' ? route.abort() : route.continue(),
   );
@@ -100,31 +119,35 @@ test('rejected bid', async ({ page }) => {
 });
 
 test('bid bar of an open lot', async ({ page, context }) => {
-  await signIn(page, accounts.buyer);
+  await signIn(page, buyer);
   const upcomingAuctionId = await createAuction({ startsAt: formatTimeFromNow(3000) });
   await captureVehicle(page, await createLot({}, upcomingAuctionId), '07-bid-bar-upcoming');
 
   const limitLotId = await createLot({ startPriceEur: 500 });
-  await submitBid(accounts.rival, limitLotId, 4950);
+  await submitBid(rival, limitLotId, 4950);
   await captureVehicle(page, limitLotId, '07-bid-bar-limit-reached');
 
   await page.goto(`/vehicles/${await createOutbidLot()}`);
   await expect(page.getByTestId('open-bid-sheet')).toBeVisible();
   await context.setOffline(true);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
   await captureScreen(page, '19-bid-bar-offline');
 });
 
 test('bid bar of an ended lot', async ({ page }) => {
   const auctionId = await createAuction({ extensionSec: 0 });
-  const unsoldLotId = await createLot({ lotEndsAt: formatTimeFromNow(5) }, auctionId);
-  const lostLotId = await createLot({ lotEndsAt: formatTimeFromNow(8) }, auctionId);
-  await submitBid(accounts.buyer, lostLotId, 8000);
-  await submitBid(accounts.rival, lostLotId, 8400);
+  const unsoldLotId = await createLot({ lotEndsAt: formatTimeFromNow(15) }, auctionId);
+  const lostLotId = await createLot({ lotEndsAt: formatTimeFromNow(15) }, auctionId);
+  await submitBid(buyer, lostLotId, 8000);
+  await submitBid(rival, lostLotId, 8400);
   const withdrawnLotId = await createOutbidLot();
   await sendAsOperator('POST', `/vehicles/${withdrawnLotId}/withdrawal`);
-  await signIn(page, accounts.buyer);
-  await captureVehicle(page, await createPurchase(accounts.buyer), '07-bid-bar-won');
+  await signIn(page, buyer);
+  await captureVehicle(page, await createPurchase(buyer), '07-bid-bar-won');
   await captureVehicle(page, withdrawnLotId, '07-bid-bar-withdrawn');
+  await expect
+    .poll(() => sendAsBuyer(buyer, 'GET', `/vehicles/${lostLotId}`))
+    .toMatchObject({ status: 'sold' });
   await captureVehicle(page, unsoldLotId, '07-bid-bar-unsold');
   await captureVehicle(page, lostLotId, '07-bid-bar-lost');
 });
@@ -137,7 +160,7 @@ test('my activity', async ({ page }) => {
 
   const outbidLotId = await createLot({ startPriceEur: 14_100, lotEndsAt: formatTimeFromNow(290) });
   await submitBid(administrator, outbidLotId, 14_100);
-  await submitBid(accounts.rival, outbidLotId, 14_200);
+  await submitBid(rival, outbidLotId, 14_200);
   const proxyLotId = await createLot({ make: 'Škoda', model: 'Octavia Combi', startPriceEur: 13_600 });
   await sendAsBuyer(colleague, 'PUT', `/vehicles/${proxyLotId}/proxy-bid`, { amountEur: 15_000 });
   await createPurchase(administrator, { make: 'Audi', model: 'A4 Avant', variant: '35 TDI' });

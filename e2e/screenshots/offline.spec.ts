@@ -1,14 +1,15 @@
 import { expect, signIn, test } from '../support/app';
-import { createLot, formatTimeFromNow, submitBid } from '../support/backend';
+import { createBuyer, createLot, formatTimeFromNow, submitBid } from '../support/backend';
 import { restartOffline } from '../support/network';
 import { accounts, captureScreen } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
 test('offline vehicle', async ({ page }) => {
   const lotId = await createLot({ startPriceEur: 14_100, lotEndsAt: formatTimeFromNow(300) });
-  await submitBid(accounts.buyer, lotId, 14_100);
-  await submitBid(accounts.rival, lotId, 14_200);
-  await signIn(page, accounts.buyer, `/vehicles/${lotId}`);
+  const buyer = await createBuyer();
+  await submitBid(buyer, lotId, 14_100);
+  await submitBid(await createBuyer(), lotId, 14_200);
+  await signIn(page, buyer, `/vehicles/${lotId}`);
   await expect(page.getByRole('heading', { name: 'Volkswagen Golf Variant' })).toBeVisible();
   await restartOffline(page, `/vehicles/${lotId}`);
   await expect(page.getByTestId('offline-banner')).toBeVisible();

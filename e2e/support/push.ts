@@ -1,7 +1,20 @@
 import type { Page } from '@playwright/test';
 import type { FakePushService } from '../../dev/fakes/FakePushService';
+import { signIn } from './app';
+import type { Credentials } from './backend';
 
 type PreviewGlobals = { services: { push: FakePushService } };
+
+/** Signs in, and waits until a push can arrive: the device token is stored and the socket is ready. */
+export async function signInForPush(page: Page, credentials: Credentials, path?: string): Promise<void> {
+  const socketReady = new Promise<void>(resolve =>
+    page.on('websocket', socket =>
+      socket.on('framereceived', ({ payload }) => String(payload).includes('"ready"') && resolve()),
+    ),
+  );
+  const tokenStored = page.waitForResponse('**/device-token', { timeout: 0 });
+  await Promise.all([socketReady, tokenStored, signIn(page, credentials, path)]);
+}
 
 export function getDisplayedNotifications(page: Page, type: string) {
   return page.evaluate(expectedType => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, findText, placeSuggestedBid, signIn, slideToConfirm, test } from '../support/app';
 import {
+  createAuction,
   createBuyer,
   createLot,
   formatTimeFromNow,
@@ -8,14 +9,19 @@ import {
   sendAsOperator,
   submitBid,
 } from '../support/backend';
-import { getDisplayedNotifications, getScheduledIds, pressNotification } from '../support/push';
+import {
+  getDisplayedNotifications,
+  getScheduledIds,
+  pressNotification,
+  signInForPush,
+} from '../support/push';
 
 test('acceptance check 5: the leader gets an outbid push and alert, and the bid shows Outbid', async ({
   page,
   browser,
 }) => {
   const lotId = await createLot();
-  await signIn(page, await createBuyer(), `/vehicles/${lotId}`);
+  await signInForPush(page, await createBuyer(), `/vehicles/${lotId}`);
   await placeSuggestedBid(page);
   await expect(findText(page, 'Leading')).toBeVisible();
 
@@ -38,8 +44,7 @@ test('acceptance check 5: the leader gets an outbid push and alert, and the bid 
 test('the outbid banner leads straight to the confirmation', async ({ page }) => {
   const [lotId, buyer, rival] = [await createLot(), await createBuyer(), await createBuyer()];
   await submitBid(buyer, lotId, 8000);
-  await signIn(page, buyer, '/auctions');
-  await expect.poll(() => getScheduledIds(page)).toHaveLength(1);
+  await signInForPush(page, buyer, '/auctions');
 
   await submitBid(rival, lotId, 8100);
   await page.getByTestId('outbid-banner').getByRole('button', { name: 'Bid again €8,200' }).click();
@@ -52,7 +57,7 @@ test('the outbid banner leads straight to the confirmation', async ({ page }) =>
 test('a withdrawal alerts the bidder, updates the screen and cancels the reminder', async ({ page }) => {
   const [lotId, buyer] = [await createLot(), await createBuyer()];
   await submitBid(buyer, lotId, 8000);
-  await signIn(page, buyer, `/vehicles/${lotId}`);
+  await signInForPush(page, buyer, `/vehicles/${lotId}`);
   await expect.poll(() => getScheduledIds(page)).toEqual([`closing_soon-${lotId}`]);
 
   await sendAsOperator('POST', `/vehicles/${lotId}/withdrawal`);
@@ -63,7 +68,7 @@ test('a withdrawal alerts the bidder, updates the screen and cancels the reminde
 
 test('a closing push opens its lot', async ({ page }) => {
   const buyer = await createBuyer();
-  await Promise.all([page.waitForResponse('**/device-token', { timeout: 0 }), signIn(page, buyer)]);
+  await signInForPush(page, buyer);
   const lotId = await createLot({ lotEndsAt: formatTimeFromNow(590) });
   await submitBid(buyer, lotId, 8000);
   await expect.poll(() => getDisplayedNotifications(page, 'closing_soon')).toHaveLength(1);
@@ -76,16 +81,17 @@ test('a closing push opens its lot', async ({ page }) => {
 test('a muted announcement raises the unread badge without a push', async ({ page }) => {
   const buyer = await createBuyer();
   await sendAsBuyer(buyer, 'PATCH', '/me', { notifyNewAuction: false });
-  await signIn(page, buyer);
-  await createLot();
+  await signInForPush(page, buyer);
+  const title = `Stock ${randomUUID().slice(0, 8)}`;
+  await createLot({}, await createAuction({ title }));
   await page.getByRole('button', { name: /^Alerts, \d+ unread$/ }).click();
-  await expect(findText(page, 'Utrecht Dealer Stock · 1 lot')).toBeVisible();
+  await expect(findText(page, `${title} · 1 lot`)).toBeVisible();
   expect(await getDisplayedNotifications(page, 'new_auction')).toEqual([]);
 });
 
 for (const type of ['outbid', 'won', 'new_auction', 'saved_search']) {
   test(`a ${type} push whose target no longer exists says so`, async ({ page }) => {
-    await signIn(page, await createBuyer());
+    await signInForPush(page, await createBuyer());
     await pressNotification(page, { type, targetId: randomUUID() });
     await expect(findText(page, /no longer/)).toBeVisible();
   });

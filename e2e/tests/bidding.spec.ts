@@ -66,6 +66,7 @@ test('acceptance check 4: a bid with 60 s left moves the countdown to about 120 
   await signIn(page, await createBuyer(), `/vehicles/${lotId}`);
   await openConfirmation(page);
   await setTimeLeft(auctionId, lotId, 60);
+  await expect(findText(page, /^0m \d\ds$/)).toBeVisible();
   await slideToConfirm(page);
   await expect(findText(page, /^(2m 00s|1m [45]\ds)$/)).toBeVisible();
 });
@@ -104,6 +105,7 @@ test('a check on one lot does not block a bid on another', async ({ page }) => {
   await submitBid(await createBuyer(), secondLotId, 8100);
   await signIn(page, buyer, `/vehicles/${firstLotId}`);
   await page.route(`**/vehicles/${firstLotId}/bids`, route => route.abort());
+  await page.route('**/bids/*', route => route.abort());
   await placeSuggestedBid(page);
   await page.getByTestId('leave-bid-check').click();
 
@@ -112,7 +114,20 @@ test('a check on one lot does not block a bid on another', async ({ page }) => {
   await page.getByRole('button', { name: 'Bid again €8,200' }).last().click();
   await slideToConfirm(page);
   await expect(findText(page, 'Bid placed. You lead at €8,200.')).toBeVisible();
+  await page.unroute('**/bids/*');
   await expect(findText(page, 'Not received')).toBeVisible();
+});
+
+test('the amount, its error and the button fit above a keyboard', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, await createBuyer(), `/vehicles/${await createLot()}`);
+  await page.getByRole('button', { name: 'Bid €8,000' }).click();
+  // A browser shows no keyboard, so the viewport loses a keyboard's height.
+  await page.setViewportSize({ width: 360, height: 380 });
+  await page.getByLabel('Bid amount').fill('7000');
+  await expect(page.getByLabel('Bid amount')).toBeInViewport({ ratio: 0.99 });
+  await expect(findText(page, 'Too low. The minimum bid is €8,000.')).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Use minimum bid/ })).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a maximum wins the lot one increment above a rival while the app is closed', async ({ page }) => {

@@ -2,7 +2,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
 import { alertsApi, INBOX_TAG, REMINDERS_TAG } from '../services/api/alertsApi';
 import type { API_TAGS } from '../services/api/api';
-import { biddingApi } from '../services/api/biddingApi';
 import { getApiError, isServerDown } from '../services/api/errors';
 import { favouritesApi } from '../services/api/favouritesApi';
 import { profileApi } from '../services/api/profileApi';
@@ -18,6 +17,8 @@ import {
   requestNotificationPermission,
   scheduleReminders,
 } from './alertThunks';
+import { bidRequestResolved } from './bidFlowSlice';
+import { isBidPlaced, isLeading } from './bidResults';
 import { userEventReceived } from './realtimeActions';
 import { selectIsSignedIn, userDataCleared } from './sessionSlice';
 import type { RootState, StartListening } from './store';
@@ -77,10 +78,9 @@ function startRegistrationListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(
-      biddingApi.endpoints.submitBid.matchFulfilled,
-      savedSearchesApi.endpoints.createSavedSearch.matchFulfilled,
-    ),
+    predicate: action =>
+      (bidRequestResolved.match(action) && isBidPlaced(action.payload.outcome)) ||
+      savedSearchesApi.endpoints.createSavedSearch.matchFulfilled(action),
     effect: (_, { dispatch }) => dispatch(requestNotificationPermission()),
   });
 }
@@ -106,10 +106,10 @@ function startMessageListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: biddingApi.endpoints.submitBid.matchFulfilled,
-    async effect({ payload: { vehicle } }, { extra }) {
-      if (vehicle.bidStatus === 'leading') {
-        await extra.services.push.cancelNotification(getLotNotificationId('outbid', vehicle.id));
+    actionCreator: bidRequestResolved,
+    async effect({ payload: { request, outcome } }, { extra }) {
+      if (isLeading(outcome)) {
+        await extra.services.push.cancelNotification(getLotNotificationId('outbid', request.vehicleId));
       }
     },
   });

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { isAlertTargetShown, navigateToAlertTarget } from '../navigation/alertRoutes';
+import { closeOpenModals, isModalOpen } from '../navigation/openModals';
 import { alertsApi, REMINDERS_TAG } from '../services/api/alertsApi';
 import type { AlertResponse, ClosingReminder } from '../services/api/schema';
 import { getServerTimeMs } from '../services/realtime/serverClock';
@@ -17,7 +18,7 @@ const MIN_SCHEDULING_DELAY_MS = 2000;
 /** Shows the banner and the system notification of a pushed alert. */
 export function presentAlert(alert: AlertResponse): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { push } }) => {
-    const { lots, bidFlow } = getState();
+    const { lots } = getState();
     if (alert.type === 'outbid') {
       if (isOutbidAlertObsolete(alert, lots[alert.targetId])) {
         return;
@@ -37,7 +38,7 @@ export function presentAlert(alert: AlertResponse): AppThunk<Promise<void>> {
       await push.cancelNotification(notification.id);
     }
 
-    const isBannerShown = alert.type === 'outbid' && !bidFlow.isOpen;
+    const isBannerShown = alert.type === 'outbid' && !isModalOpen();
     const isCountdownShown = alert.type === 'closing_soon' && isAlertTargetShown(alert);
     const isAlreadyVisible = AppState.currentState === 'active' && (isBannerShown || isCountdownShown);
     await push.showNotification(isAlreadyVisible ? { ...notification, channel: 'quiet' } : notification);
@@ -62,6 +63,7 @@ export function openNotification(data: unknown): AppThunk {
     if (target.alertId) {
       dispatch(alertsApi.endpoints.markAlertRead.initiate(target.alertId));
     }
+    closeOpenModals();
     navigateToAlertTarget(target);
   };
 }

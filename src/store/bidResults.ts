@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { getFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/labels';
 import type { ApiError } from '../services/api/errors';
-import type { BidRecord, LotState } from '../services/api/schema';
+import type { BidRecord, BidRejection, LotState } from '../services/api/schema';
 import type { PendingBid } from '../services/pendingBids/pendingBidStorage';
 import { getPriceEur } from '../utils/vehicle';
 import type { Toast } from './toastSlice';
@@ -20,6 +20,36 @@ export interface BidResult {
 
 export function isSuccess({ name }: BidOutcome): boolean {
   return ['leading', 'won', 'maximumSet', 'maximumCancelled'].includes(name);
+}
+
+export function isLeading({ name }: BidOutcome): boolean {
+  return name === 'leading' || name === 'maximumSet';
+}
+
+export function isBidPlaced(outcome: BidOutcome): boolean {
+  return isLeading(outcome) || outcome.name === 'outbid';
+}
+
+/** On a slow connection, the socket can report a rival's higher bid before the response arrives. */
+export function reconcileOutcome(outcome: BidOutcome, latestLot: LotState | undefined): BidOutcome {
+  if (outcome.name !== 'leading' && outcome.name !== 'maximumSet') {
+    return outcome;
+  }
+  if (latestLot?.bidStatus !== 'outbid' || getPriceEur(latestLot) <= outcome.priceEur) {
+    return outcome;
+  }
+  return { name: outcome.name === 'leading' ? 'outbid' : 'maximumPassed' };
+}
+
+/**
+ * Android's HTTP client repeats a request whose connection broke. The repetition of a maximum is refused
+ * if the first request has raised the minimum above it, although that maximum is set.
+ */
+export function getRejectionOutcome({ kind, amountEur }: PendingBid, { code, body }: ApiError): BidOutcome {
+  const lot = (body as Partial<BidRejection> | undefined)?.vehicle;
+  return kind === 'proxyBid' && lot?.proxyBidEur === amountEur
+    ? { name: 'maximumSet', priceEur: getPriceEur(lot) }
+    : { name: 'rejected', code };
 }
 
 export function getBidOutcome({ state, amountEur, rejectReason }: BidRecord): BidOutcome {

@@ -17,7 +17,15 @@ import {
   selectIsShowingVehicle,
   selectPendingStep,
 } from './bidFlowSlice';
-import { describeBidResult, findProxyOutcome, getBidOutcome, isSuccess, type BidOutcome } from './bidResults';
+import {
+  describeBidResult,
+  findProxyOutcome,
+  getBidOutcome,
+  getRejectionOutcome,
+  isSuccess,
+  reconcileOutcome,
+  type BidOutcome,
+} from './bidResults';
 import type { AppThunk } from './store';
 import { toastShown } from './toastSlice';
 
@@ -81,9 +89,9 @@ function sendRequest(request: PendingBid): AppThunk<Promise<BidOutcome | null>> 
           ? dispatch(setProxyBid.initiate({ vehicleId, request: { amountEur, expiresAt } }))
           : dispatch(cancelProxyBid.initiate({ vehicleId, expiresAt }));
       return findProxyOutcome(request, (await response.unwrap()).vehicle);
-    } catch (error) {
-      const { code, status } = getApiError(error);
-      return status !== undefined && status < 500 ? { name: 'rejected', code } : null;
+    } catch (cause) {
+      const error = getApiError(cause);
+      return error.status !== undefined && error.status < 500 ? getRejectionOutcome(request, error) : null;
     }
   };
 }
@@ -101,8 +109,8 @@ function checkRequest(userId: string, request: PendingBid): AppThunk<Promise<voi
 function reportOutcome(userId: string, request: PendingBid, outcome: BidOutcome): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (isBidPending(getState(), request)) {
-      const result = { request, outcome };
-      if (isSuccess(outcome) && selectIsShowingVehicle(getState(), request.vehicleId)) {
+      const result = { request, outcome: reconcileOutcome(outcome, getState().lots[request.vehicleId]) };
+      if (isSuccess(result.outcome) && selectIsShowingVehicle(getState(), request.vehicleId)) {
         dispatch(toastShown(describeBidResult(result)));
       }
       dispatch(bidRequestResolved(result));

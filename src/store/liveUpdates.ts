@@ -1,4 +1,5 @@
 import throttle from 'lodash-es/throttle';
+import { alertsApi, INBOX_TAG } from '../services/api/alertsApi';
 import { isSessionError } from '../services/api/errors';
 import { LiveSocket } from '../services/realtime/LiveSocket';
 import type { ServerMessage } from '../services/realtime/messages';
@@ -35,9 +36,8 @@ export function startLiveUpdates(): AppThunk<StopFunction> {
       switch (message.type) {
         case 'ready':
           updateSubscriptions();
-          if (hasMissedMessages) {
-            dispatch(refetchAllQueries());
-          }
+          // An alert that was sent while the socket was connecting is only in the inbox.
+          dispatch(hasMissedMessages ? refetchAllQueries() : alertsApi.util.invalidateTags([INBOX_TAG]));
           break;
         case 'pong':
           dispatch(serverResponded(Date.now()));

@@ -3,19 +3,24 @@
 import asyncio
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dev.seed.accounts import SeedUser, SeedUsers
 from dev.seed.auctions import (
     AUCTION_DURATION,
+    INCREMENT_EUR,
     close_auction_in_past,
     get_current_minute,
     publish_sample_auction,
     submit_bids,
     submit_rival_bids,
 )
-from lotlane.auctions.models import Auction
+from lotlane.auctions.models import Auction, LotStatus, Vehicle
+from lotlane.bidding.proxy_service import update_proxy_bid
+from lotlane.bidding.schemas import BidRequest
+from lotlane.bidding.service import submit_bid
 from lotlane.core.context import AppContext
 
 LIVE_AUCTION_MINUTES_LEFT = [45, 75, 105, 150, 240, 420, 1320, 1620, 2640]
@@ -36,6 +41,7 @@ UPCOMING_AUCTIONS = [
 CLOSED_AUCTION_DAYS_AGO = [1, 3, 6, 10, 12, 16, 21, 27]
 # The time to the end of an auction in which every lot still takes bids.
 BIDDING_WINDOW = timedelta(hours=2)
+PROXY_MARGIN_EUR = 1500
 
 
 async def seed_started_auction(
@@ -66,6 +72,21 @@ async def seed_upcoming_auction(
         )
 
 
+async def seed_proxy_bid(context: AppContext, buyer: SeedUser, rival: SeedUser) -> None:
+    """Set a maximum on the last lot to end that `buyer`'s company leads, and let it answer `rival` once."""
+    statement = (
+        select(Vehicle.id, Vehicle.current_bid_eur)
+        .where(Vehicle.leading_company_id == buyer.company_id, Vehicle.status == LotStatus.OPEN)
+        .order_by(Vehicle.lot_ends_at.desc())
+        .limit(1)
+    )
+    async with context.database.connect() as connection:
+        lot = (await connection.execute(statement)).one()
+    await update_proxy_bid(context, buyer.session_id, lot.id, lot.current_bid_eur + PROXY_MARGIN_EUR, None)
+    request = BidRequest(id=uuid4(), amount_eur=lot.current_bid_eur + INCREMENT_EUR)
+    await submit_bid(context, rival.session_id, lot.id, request)
+
+
 async def seed_open_auctions(context: AppContext, users: SeedUsers) -> None:
     """The buyer's company leads on the last lot of some live auctions, and is outbid on another."""
     now = get_current_minute()
@@ -82,6 +103,8 @@ async def seed_open_auctions(context: AppContext, users: SeedUsers) -> None:
             ends_at = rounded_now + timedelta(minutes=minutes_left)
             bid_sequences = bid_sequences_by_index.get(index, [])
             tasks.create_task(seed_started_auction(context, users, index, ends_at, bid_sequences))
+
+    await seed_proxy_bid(context, buyer, users.rivals[0])
 
     for index, (days, hour, age_hours) in enumerate(UPCOMING_AUCTIONS, len(LIVE_AUCTION_MINUTES_LEFT)):
         starts_at = now.replace(hour=hour, minute=0) + timedelta(days=days)

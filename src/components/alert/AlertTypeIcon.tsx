@@ -7,10 +7,9 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Package from 'lucide-react-native/icons/package';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, tones, type Tone } from '../../constants/theme';
+import type { Tone } from '../../constants/theme';
 import type { AlertResponse, AlertType } from '../../services/api/schema';
-import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
 
 export const ALERT_ICON_SIZE = 40;
 
@@ -28,20 +27,6 @@ const UNKNOWN_TYPE_APPEARANCE = { icon: Bell, tone: 'accent' };
 /** A read alert loses its colour, except for a win. */
 export function AlertTypeIcon({ alert }: { alert: AlertResponse }) {
   const { icon, tone } = APPEARANCE_BY_TYPE[alert.type] ?? UNKNOWN_TYPE_APPEARANCE;
-  const { foreground, background } = tones[alert.read && alert.type !== 'won' ? 'neutral' : tone];
-  return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} />
-    </View>
-  );
+  const isMuted = alert.read && alert.type !== 'won';
+  return <IconTile icon={icon} tone={isMuted ? 'neutral' : tone} size={ALERT_ICON_SIZE} />;
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: ALERT_ICON_SIZE,
-    height: ALERT_ICON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.thumbnail,
-  },
-});

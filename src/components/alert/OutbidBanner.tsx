@@ -1,13 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { getAlertText } from '../../i18n/alertText';
 import { navigationRef } from '../../navigation/navigationRef';
+import { isModalOpen, subscribeToOpenModals } from '../../navigation/openModals';
 import type { AlertResponse } from '../../services/api/schema';
 import { bannersDismissed } from '../../store/alertsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -18,10 +20,10 @@ const BANNER_DURATION_MS = 8000;
 const ENTRY_DURATION_MS = 280;
 const ENTRY_OFFSET = -24;
 
-/** Shows the queued outbid alerts one after another. They wait while the bid sheet covers the screen. */
+/** Shows the queued outbid alerts one after another. They wait while a modal covers the screen. */
 export function OutbidBanner() {
   const [alert, ...waitingAlerts] = useAppSelector(state => state.alerts.bannerQueue);
-  const isCovered = useAppSelector(state => state.bidFlow.isOpen);
+  const isCovered = useSyncExternalStore(subscribeToOpenModals, isModalOpen);
   return alert && !isCovered ? (
     <BannerCard key={alert.id} alert={alert} waitingAlerts={waitingAlerts} />
   ) : null;
@@ -32,6 +34,8 @@ function BannerCard({ alert, waitingAlerts }: { alert: AlertResponse; waitingAle
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const { title, body } = getAlertText(alert);
+  useAnnouncement(`${title}. ${body}`);
 
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
@@ -41,9 +45,7 @@ function BannerCard({ alert, waitingAlerts }: { alert: AlertResponse; waitingAle
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: ENTRY_DURATION_MS }));
-    const { title, body } = getAlertText(alert);
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-  }, [alert, progress]);
+  }, [progress]);
 
   useEffect(() => {
     // Reaching the button with a screen reader takes longer than the banner's duration.

@@ -7,8 +7,9 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsSignedIn } from '../../store/sessionSlice';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useModalVisibility } from '../../hooks/useModalVisibility';
+import { CompactOutbidBanner } from '../alert/CompactOutbidBanner';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -32,11 +33,13 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  // A native modal would cover the sign-in screen of an expired session.
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isVisible = useModalVisibility(isOpen, onClose);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The keyboard covers the home indicator.
+  const paddingBottom = isKeyboardVisible ? spacing.md : Math.max(insets.bottom, spacing.xl);
   return (
     <Modal
-      isVisible={isOpen && isSignedIn}
+      isVisible={isVisible}
       onBackdropPress={() => onClose?.()}
       onBackButtonPress={() => onClose?.()}
       onModalHide={() => onHidden?.()}
@@ -54,9 +57,8 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
-        <GestureHandlerRootView
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.xl) }]}
-        >
+        {isVisible && !isKeyboardVisible && <CompactOutbidBanner />}
+        <GestureHandlerRootView style={[styles.sheet, { paddingBottom }]}>
           <View style={styles.handle} />
           {title && (
             <Row gap="xs" style={styles.header}>

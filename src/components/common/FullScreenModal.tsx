@@ -3,17 +3,15 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsSignedIn } from '../../store/sessionSlice';
+import { useModalVisibility } from '../../hooks/useModalVisibility';
 
 export function FullScreenModal({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
-  // A native modal would cover the sign-in screen of an expired session.
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isVisible = useModalVisibility(true, onClose);
   const padding = { paddingTop: top + spacing.md, paddingBottom: Math.max(bottom, spacing.xl) };
   return (
     <Modal
-      visible={isSignedIn}
+      visible={isVisible}
       animationType="fade"
       onRequestClose={onClose}
       statusBarTranslucent

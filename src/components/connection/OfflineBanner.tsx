@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import moment from 'moment';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOfflineDataTimeMs } from '../../hooks/useIsOnline';
 import { selectConnectionStatus } from '../../store/connectionSlice';
@@ -19,10 +19,7 @@ export function OfflineBanner() {
   const isUnavailable = useAppSelector(selectConnectionStatus) === 'unavailable';
   const dataTimeMs = useOfflineDataTimeMs();
   const title = t(isUnavailable ? 'connection.unavailable' : 'connection.offline');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   function formatDataAge(timeMs: number): string {
     const time = formatTime(timeMs);

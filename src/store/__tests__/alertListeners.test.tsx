@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildAlert } from '../../../dev/fakes/alertRecords';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser, buildVehicle, formatTimeFromNow } from '../../../dev/fakes/records';
+import { buildSavedSearch } from '../../../dev/fakes/searchRecords';
 import { createInboxApi, getCurrentRoute, sendAlertEvent } from '../../../dev/testing/alerts';
 import { setAppState } from '../../../dev/testing/device';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
@@ -148,6 +149,18 @@ describe('a closing reminder', () => {
     await sendAlertEvent(services, buildAlert('closing_soon'));
     expect(services.push.displayedNotifications).toEqual([reminder]);
   });
+});
+
+test('a saved search makes the app ask for permission', async () => {
+  const api = createInboxApi().on('post', '/saved-searches', () => buildSavedSearch());
+  const { services } = await renderApp({
+    path: 'search?query=golf',
+    api,
+    configureServices: ({ push }) => (push.permission = 'undetermined'),
+  });
+  await pressButton('Save search');
+  await pressButton('Save');
+  expect(services.push.permissionRequestCount).toBe(1);
 });
 
 describe('an accepted bid', () => {

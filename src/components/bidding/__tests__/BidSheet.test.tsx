@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { buildBid, buildLeadingVehicle, buildOutbidVehicle } from '../../../../dev/fakes/bidRecords';
 import { FakeApiError } from '../../../../dev/fakes/FakeApi';
 import { buildUser, buildVehicle } from '../../../../dev/fakes/records';
@@ -131,4 +131,22 @@ test('returns to the confirmation after a 401 and a sign-in, without resubmittin
   await advanceTime(20_000);
   expect(screen.getByRole('button', { name: 'Place binding bid of €8,100' })).toBeEnabled();
   expect(api.findRequests('post', BIDS_URL)).toHaveLength(1);
+});
+
+test('does not report a lead that the socket has already contradicted', async () => {
+  const { api, services } = await renderVehicle();
+  api.on('post', BIDS_PATH, () => {
+    services.sockets.sendMessage({ type: 'lots', lots: [buildOutbidVehicle()] });
+    return { bid: buildBid(), vehicle: buildLeadingVehicle() };
+  });
+  await confirmSuggestedBid();
+  expect(screen.getByText('Bid placed, but already outbid')).toBeVisible();
+});
+
+test('leaves out the choice of bid kind while the keyboard is open', async () => {
+  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  await typeAmount('8200');
+  const kindTab = screen.queryByRole('tab', { name: 'Bid up to' });
+  isKeyboardVisible.mockRestore();
+  expect(kindTab).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLeadingVehicle, buildOutbidVehicle } from '../../../../dev/fakes/bidRecords';
+import { FakeApiError } from '../../../../dev/fakes/FakeApi';
 import { pressButton, renderVehicle } from '../../../../dev/testing/bidding';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 
@@ -79,4 +80,21 @@ test('reports a cancellation that never arrived', async () => {
   await confirmCancellation();
   await advanceTime(17_000);
   expect(screen.getByText(/Your maximum bid still applies/)).toBeVisible();
+});
+
+test('reports a maximum as set when only its repetition by the network was refused', async () => {
+  const { api } = await renderVehicle();
+  api.on('put', PROXY_PATH, () => {
+    throw new FakeApiError(409, 'bid_below_minimum', { vehicle: buildLeadingVehicle({ proxyBidEur: 8100 }) });
+  });
+  await confirmFirstMaximum('8100');
+  expect(screen.getByText('Maximum set. You lead at €8,100.')).toBeOnTheScreen();
+});
+
+test('asks for notification permission after a first maximum', async () => {
+  const { api, services } = await renderVehicle();
+  services.push.permission = 'undetermined';
+  api.on('put', PROXY_PATH, () => ({ vehicle: buildLeadingVehicle({ proxyBidEur: 9777 }) }));
+  await confirmFirstMaximum('9777');
+  expect(services.push.permissionRequestCount).toBe(1);
 });
