@@ -2,6 +2,9 @@ import { expect, signIn, submitSignInForm, test } from '../support/app';
 import { createAuction, createBuyer, createLot, formatTimeFromNow, submitBid } from '../support/backend';
 import { denyNotificationPermission, signInForPush } from '../support/push';
 import { accounts, captureScreen } from '../support/screenshots';
+import { suspendTimeouts } from '../support/timers';
+
+const BANNER_DURATION_MS = 8000;
 
 function isInboxUrl(url: URL): boolean {
   return url.pathname === '/alerts';
@@ -44,6 +47,7 @@ for (const lotCount of [1, 3]) {
       await submitBid(buyer, lotId, 14_100);
       lotIds.push(lotId);
     }
+    await suspendTimeouts(page, BANNER_DURATION_MS);
     await signInForPush(page, buyer, '/auctions');
     await Promise.all(lotIds.map(lotId => submitBid(rival, lotId, 14_200)));
     await expect(page.getByTestId('outbid-banner')).toBeVisible();

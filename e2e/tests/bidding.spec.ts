@@ -125,8 +125,11 @@ test('the amount, its error and the button fit above a keyboard', async ({ page 
   // A browser shows no keyboard, so the viewport loses a keyboard's height.
   await page.setViewportSize({ width: 360, height: 380 });
   await page.getByLabel('Bid amount').fill('7000');
+  // On a phone, the keyboard's event removes the rows above the amount instead.
+  const error = findText(page, 'Too low. The minimum bid is €8,000.');
+  await error.scrollIntoViewIfNeeded();
+  await expect(error).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByLabel('Bid amount')).toBeInViewport({ ratio: 0.99 });
-  await expect(findText(page, 'Too low. The minimum bid is €8,000.')).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Use minimum bid/ })).toBeInViewport({ ratio: 0.99 });
 });
 

@@ -3,7 +3,7 @@ import { getApiError } from '../services/api/errors';
 import type { PendingBid } from '../services/pendingBids/pendingBidStorage';
 import { getServerTimeMs } from '../services/realtime/serverClock';
 import { selectPendingStep } from './bidFlowSlice';
-import { findProxyOutcome, getBidOutcome, type BidOutcome } from './bidResults';
+import { findProxyOutcome, getBidOutcome, getExpiredProxyOutcome, type BidOutcome } from './bidResults';
 import { selectIsSignedIn } from './sessionSlice';
 import type { AppThunk, RootState } from './store';
 
@@ -35,15 +35,17 @@ function checkOutcome(request: PendingBid): AppThunk<Promise<BidOutcome | null>>
   return async dispatch => {
     // The order matters: only a read that starts after the deadline proves that the request was not applied.
     const isFinalCheck = await dispatch(hasDeadlinePassed(request));
-    const outcomeIfAbsent: BidOutcome | null = isFinalCheck ? { name: 'notReceived' } : null;
 
     if (request.kind !== 'bid') {
       const { data: lot } = await dispatch(checkLot.initiate(request.vehicleId, UNTRACKED));
-      return lot ? (findProxyOutcome(request, lot) ?? outcomeIfAbsent) : null;
+      if (!lot) {
+        return null;
+      }
+      return findProxyOutcome(request, lot) ?? (isFinalCheck ? getExpiredProxyOutcome(request, lot) : null);
     }
     const { data: bid, error } = await dispatch(checkBid.initiate(request.id, UNTRACKED));
     if (!bid) {
-      return getApiError(error).code === 'not_found' ? outcomeIfAbsent : null;
+      return isFinalCheck && getApiError(error).code === 'not_found' ? { name: 'notReceived' } : null;
     }
     // Brings the price and the status on every screen up to date.
     dispatch(checkLot.initiate(request.vehicleId, UNTRACKED));

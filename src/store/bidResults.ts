@@ -11,6 +11,7 @@ export type BidOutcome =
   | { name: 'leading' | 'won' | 'maximumSet'; priceEur: number }
   | { name: 'outbid' | 'lost' | 'maximumPassed' | 'maximumCancelled' | 'lotEnded' }
   | { name: 'notReceived' | 'notSent' }
+  | { name: 'maximumUnchanged'; maximumEur: number }
   | { name: 'rejected'; code: ApiError['code'] };
 
 export interface BidResult {
@@ -74,6 +75,13 @@ export function findProxyOutcome({ kind, amountEur }: PendingBid, lot: LotState)
   return lot.bidStatus !== 'leading' && lot.minimumBidEur > amountEur ? { name: 'maximumPassed' } : null;
 }
 
+/** The outcome of a change of the maximum that has expired without being applied. */
+export function getExpiredProxyOutcome({ kind }: PendingBid, { proxyBidEur }: LotState): BidOutcome {
+  return kind === 'proxyBid' && proxyBidEur !== null
+    ? { name: 'maximumUnchanged', maximumEur: proxyBidEur }
+    : { name: 'notReceived' };
+}
+
 export function describeBidResult({ request, outcome }: BidResult): Required<Toast> {
   const { formatEur } = getFormatters();
   const amount = formatEur(request.amountEur);
@@ -91,6 +99,12 @@ export function describeBidResult({ request, outcome }: BidResult): Required<Toa
         tone: 'danger',
         title: t('bidding.result.notReceived'),
         message: t(`bidding.${request.kind}.notReceived`, { amount }),
+      };
+    case 'maximumUnchanged':
+      return {
+        tone: 'danger',
+        title: t('bidding.result.notReceived'),
+        message: t('bidding.result.maximumUnchanged', { amount: formatEur(outcome.maximumEur) }),
       };
     default: {
       const values = { amount, price: 'priceEur' in outcome ? formatEur(outcome.priceEur) : amount };

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -85,9 +85,9 @@ export function BidAmountForm({ vehicle, lot, step }: Props & { vehicle: Vehicle
           inputRef={inputRef}
         />
         {errorMessage && (
-          <Row style={styles.centered}>
+          <View style={styles.error}>
             <FieldError message={errorMessage} />
-          </Row>
+          </View>
         )}
       </Column>
       {validAmountEur !== undefined && <LargeJumpNotice lot={lot} amountEur={validAmountEur} />}
@@ -159,4 +159,4 @@ export function BidAmountActions({ lot, step }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: 'center', rowGap: 0 } });
+const styles = StyleSheet.create({ centered: { justifyContent: 'center', rowGap: 0 }, error: { alignSelf: 'center', maxWidth: '100%' } });

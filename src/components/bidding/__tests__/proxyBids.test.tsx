@@ -98,3 +98,12 @@ test('asks for notification permission after a first maximum', async () => {
   await confirmFirstMaximum('9777');
   expect(services.push.permissionRequestCount).toBe(1);
 });
+
+test('names the maximum that still applies when a lower one never arrived', async () => {
+  const { api } = await renderVehicle(buildLeadingVehicle({ proxyBidEur: 9777 }));
+  api.on('put', PROXY_PATH, loseResponse);
+  await pressButton(/Change/);
+  await confirmMaximum('8500');
+  await advanceTime(17_000);
+  expect(screen.getByText(/Your maximum of €9,777 still applies/)).toBeVisible();
+});
