@@ -3,7 +3,7 @@ import uniqBy from 'lodash-es/uniqBy';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveLot } from '../../hooks/useLiveLot';
@@ -67,22 +67,28 @@ const ActiveBidCard = memo(function ActiveBidCardView({ vehicle }: { vehicle: Ve
   const { formatEur } = useFormatters();
   const navigation = useNavigation();
   const lot = useLiveLot(vehicle);
+  const maxWidth = useWindowDimensions().width - 2 * spacing.xl;
   return (
     <Touchable
       role="link"
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-      style={[cardStyles.surface, cardStyles.photoPadding, lot.bidStatus === 'outbid' && styles.outbid]}
+      style={[
+        cardStyles.surface,
+        cardStyles.photoPadding,
+        { maxWidth },
+        lot.bidStatus === 'outbid' && styles.outbid,
+      ]}
     >
       <Row gap="lg">
         <Photo url={vehicle.photoUrl} style={styles.photo} />
-        <Column gap="sm">
+        <Column gap="sm" style={styles.details}>
           <Row spread gap="lg">
             <AppText variant="bodyStrong" style={styles.model}>
               {vehicle.model}
             </AppText>
             <AppText variant="numberSmall">{formatEur(getPriceEur(lot))}</AppText>
           </Row>
-          <Row spread gap="sm">
+          <Row spread wrap gap="sm">
             <BidStatusBadge status={lot.bidStatus} />
             <LotCountdownBadge lot={lot} />
           </Row>
@@ -97,5 +103,6 @@ const styles = StyleSheet.create({
   listContent: { paddingHorizontal: spacing.xl, gap: spacing.md },
   outbid: { borderColor: colors.danger },
   photo: { width: 76, height: 56, borderRadius: radii.thumbnail },
+  details: { flexShrink: 1 },
   model: { maxWidth: 160 },
 });

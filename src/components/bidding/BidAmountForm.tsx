@@ -159,4 +159,7 @@ export function BidAmountActions({ lot, step }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: 'center', rowGap: 0 }, error: { alignSelf: 'center', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center', rowGap: 0 },
+  error: { alignSelf: 'center', maxWidth: '100%' },
+});
