@@ -7,6 +7,7 @@ from uuid import uuid4
 
 from sqlalchemy import select, update
 
+from dev.seed.acceptance import ACCEPTANCE_AUCTION_TITLE
 from dev.seed.accounts import SeedUser, SeedUsers
 from dev.seed.auctions import (
     AUCTION_DURATION,
@@ -76,7 +77,12 @@ async def seed_proxy_bid(context: AppContext, buyer: SeedUser, rival: SeedUser) 
     """Set a maximum on the last lot to end that `buyer`'s company leads, and let it answer `rival` once."""
     statement = (
         select(Vehicle.id, Vehicle.current_bid_eur)
-        .where(Vehicle.leading_company_id == buyer.company_id, Vehicle.status == LotStatus.OPEN)
+        .join(Auction)
+        .where(
+            Vehicle.leading_company_id == buyer.company_id,
+            Vehicle.status == LotStatus.OPEN,
+            Auction.title != ACCEPTANCE_AUCTION_TITLE,
+        )
         .order_by(Vehicle.lot_ends_at.desc())
         .limit(1)
     )
