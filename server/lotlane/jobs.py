@@ -10,6 +10,7 @@ from sqlalchemy import exc, func, select
 
 from lotlane.alerts.tasks import JOBS as ALERT_JOBS
 from lotlane.bidding.tasks import JOBS as BIDDING_JOBS
+from lotlane.bookings.tasks import JOBS as BOOKING_JOBS
 from lotlane.core.context import AppContext, create_context
 from lotlane.core.jobs import JOB_STATEMENT_TIMEOUT_SEC, Job
 from lotlane.core.logging import configure_logging
@@ -21,7 +22,7 @@ from lotlane.saved_searches.tasks import JOBS as SAVED_SEARCH_JOBS
 logger = structlog.get_logger()
 
 # Each has at most one run at a time. A worker has one process more, which is therefore free to close lots.
-EXCLUSIVE_JOBS = [*ALERT_JOBS, *SAVED_SEARCH_JOBS, *MAIL_JOBS]
+EXCLUSIVE_JOBS = [*ALERT_JOBS, *SAVED_SEARCH_JOBS, *MAIL_JOBS, *BOOKING_JOBS]
 JOBS = [*BIDDING_JOBS, *EXCLUSIVE_JOBS]
 # A run that waited this many intervals in the queue is dropped, because a newer one follows it.
 EXPIRY_INTERVAL_COUNT = 5

@@ -1,9 +1,11 @@
 import asyncio
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select, update
 
+from lotlane.bookings.tasks import delete_expired_quotes
 from lotlane.purchases.models import Purchase
 from lotlane.transport.models import TransportQuote
 from tests.support.transport import create_quote, upsert_tariff
@@ -41,8 +43,9 @@ async def execute_statement(context, statement):
         return await connection.execute(statement)
 
 
-async def expire_quotes(context):
-    await execute_statement(context, update(TransportQuote).values(expires_at=func.now()))
+async def expire_quotes(context, days_ago=0):
+    expires_at = func.now() - timedelta(days=days_ago)
+    await execute_statement(context, update(TransportQuote).values(expires_at=expires_at))
 
 
 async def test_new_purchase_is_bookable(buyer, quote):
@@ -152,3 +155,17 @@ async def test_operator_sees_the_pickup_and_the_company(operator, buyer, quote):
         "NL",
         "3542",
     )
+
+
+@pytest.mark.parametrize(("days_ago", "expected_code"), [(29, "quote_expired"), (31, "not_found")])
+async def test_expired_quote_is_deleted_after_30_days(context, buyer, quote, days_ago, expected_code):
+    await expire_quotes(context, days_ago)
+    await delete_expired_quotes(context)
+    assert (await book_transport(buyer, quote)).json()["code"] == expected_code
+
+
+async def test_booked_quote_is_never_deleted(context, buyer, quote):
+    await book_transport(buyer, quote)
+    await expire_quotes(context, days_ago=31)
+    await delete_expired_quotes(context)
+    assert (await get_booking(buyer, quote))["order"]["quote"]["id"] == quote["id"]
