@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
-import { createAuction, createBuyer, createLot, submitBid, upsertCompany } from '../support/backend';
+import {
+  createAuction,
+  createBuyer,
+  createLot,
+  sendAsBuyer,
+  submitBid,
+  upsertCompany,
+} from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
 import { openVehicleSection } from '../support/vehicle';
 
@@ -57,6 +64,23 @@ test('vehicle detail', async ({ page }) => {
   await captureScreen(page, '08b-vehicle-bids');
   await openVehicleSection(page, 4);
   await captureScreen(page, '08b-vehicle-transport');
+});
+
+async function findLotWithComparableSales(): Promise<string> {
+  const { items } = await sendAsBuyer(accounts.buyer, 'GET', '/vehicles?sort=price_desc');
+  for (const { id } of items) {
+    if ((await sendAsBuyer(accounts.buyer, 'GET', `/vehicles/${id}/comparable-sales`)).statistics) {
+      return id;
+    }
+  }
+  throw new Error('No lot of the first result page has comparable sales');
+}
+
+test('comparable sales', async ({ page }) => {
+  await signIn(page, accounts.buyer, `/vehicles/${await findLotWithComparableSales()}`);
+  await expect(page.getByRole('heading', { name: 'Comparable sales' })).toBeVisible();
+  await openVehicleSection(page, 3);
+  await captureScreen(page, '08c-vehicle-comparable-sales');
 });
 
 test('vehicle detail offline', async ({ page, context }) => {

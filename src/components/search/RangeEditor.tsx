@@ -30,13 +30,14 @@ function listPresets(name: RangeName): SearchCriteria[] {
 interface Props {
   name: RangeName;
   criteria: SearchCriteria;
-  /** Called only with a valid range. */
+  /** An invalid range restores the initial bounds, so that a half-typed bound is never applied. */
   onChange: (criteria: SearchCriteria) => void;
   onValidityChange: (isValid: boolean) => void;
 }
 
 export function RangeEditor({ name, criteria, onChange, onValidityChange }: Props) {
   const { t } = useTranslation();
+  const [initialCriteria] = useState(criteria);
   const [texts, setTexts] = useState(() => formatBounds(criteria, name));
   // A half-typed year or maximum is invalid, so the message waits for a pause in typing.
   const isSettled = useDebouncedValue(texts, ERROR_DELAY_MS) === texts;
@@ -46,9 +47,7 @@ export function RangeEditor({ name, criteria, onChange, onValidityChange }: Prop
     const { bounds } = parseRange(name, newTexts);
     setTexts(newTexts);
     onValidityChange(bounds !== undefined);
-    if (bounds) {
-      onChange({ ...criteria, ...bounds });
-    }
+    onChange({ ...initialCriteria, ...bounds });
   }
 
   return (

@@ -19,6 +19,11 @@ interface Props {
   children: ReactNode;
 }
 
+/** A single make and model, as a suggestion sets them, appear in the field so that new text replaces them. */
+function formatChosenName({ query, make = [], model = [] }: SearchCriteria): string | undefined {
+  return !query && make.length === 1 && model.length <= 1 ? [...make, ...model].join(' ') : undefined;
+}
+
 export function TypedSearch({ criteria, isEditing, onEdit, onCancel, onSubmit, children }: Props) {
   const { t } = useTranslation();
   const { queries, addQuery, clearQueries } = useRecentQueries();
@@ -26,7 +31,8 @@ export function TypedSearch({ criteria, isEditing, onEdit, onCancel, onSubmit, c
   if (!isEditing && typedText !== undefined) {
     setTypedText(undefined);
   }
-  const text = typedText ?? criteria.query ?? '';
+  const chosenName = formatChosenName(criteria);
+  const text = typedText ?? chosenName ?? criteria.query ?? '';
 
   useEffect(() => {
     if (!isEditing) {
@@ -43,7 +49,7 @@ export function TypedSearch({ criteria, isEditing, onEdit, onCancel, onSubmit, c
     if (query) {
       addQuery(query);
     }
-    onSubmit({ ...criteria, query });
+    onSubmit(chosenName ? { ...criteria, query, make: [], model: [] } : { ...criteria, query });
   }
 
   function submitSuggestion(suggestion: Suggestion): void {

@@ -41,10 +41,13 @@ export function TransportBookingCard({ purchase }: { purchase: PurchaseResponse 
   const order = booking?.order;
   const { vehicle } = purchase;
 
+  /** Opens with the destination that this card names, instead of the last one that the user tried. */
   function openCalculator(): void {
     if (order) {
       const { destCountry, destPostcode, service } = order.quote;
       dispatch(saveTransportChoice({ destCountry, destPostcode, service }));
+    } else if (address) {
+      dispatch(saveTransportChoice(null));
     }
     navigation.navigate('TransportCalculator', { vehicleId: vehicle.id });
   }

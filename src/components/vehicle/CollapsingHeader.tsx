@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { VehicleCard } from '../../services/api/schema';
 import { getVehicleName } from '../../utils/vehicle';
@@ -15,18 +15,23 @@ import { SECTIONS, type Section } from './useSectionScroll';
 
 const FADE_DURATION_MS = 150;
 
-/** The height below the top inset while the header is collapsed: the buttons and the tabs. */
-export const COLLAPSED_HEADER_HEIGHT = spacing.md + 2 * sizes.touchTarget + spacing.xs;
-
 interface Props {
   vehicle: VehicleCard;
   isCollapsed: boolean;
   activeSection: Section;
   onSelectSection: (section: Section) => void;
+  /** The height depends on how the vehicle's name wraps. */
+  onHeightChange: (height: number) => void;
 }
 
 /** Two buttons over the photo, which become a title bar with section tabs when the photo scrolls away. */
-export function CollapsingHeader({ vehicle, isCollapsed, activeSection, onSelectSection }: Props) {
+export function CollapsingHeader({
+  vehicle,
+  isCollapsed,
+  activeSection,
+  onSelectSection,
+  onHeightChange,
+}: Props) {
   const { t } = useTranslation();
   const { formatKm } = useFormatters();
   const { top } = useSafeAreaInsets();
@@ -35,16 +40,17 @@ export function CollapsingHeader({ vehicle, isCollapsed, activeSection, onSelect
   }));
   const buttonVariant = isCollapsed ? 'outlined' : 'overlay';
   return (
-    <View style={[styles.header, !isCollapsed && styles.passThrough, { paddingTop: top + spacing.md }]}>
+    <View
+      style={[styles.header, !isCollapsed && styles.passThrough, { paddingTop: top + spacing.md }]}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <Row spread gap="lg" style={styles.passThrough}>
         <BackButton variant={buttonVariant} />
         {isCollapsed && (
           <Column fill>
-            <AppText variant="titleSmall" numberOfLines={1}>
-              {getVehicleName(vehicle)}
-            </AppText>
-            <AppText variant="numberCaption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="titleSmall">{getVehicleName(vehicle)}</AppText>
+            <AppText variant="numberCaption" color="textSecondary">
               {`${t('common.lot', { number: vehicle.lotNumber })} · ${formatKm(vehicle.mileageKm)}`}
             </AppText>
           </Column>

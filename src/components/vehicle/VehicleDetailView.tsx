@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { Column } from '../common/layout';
-import { COLLAPSED_HEADER_HEIGHT, CollapsingHeader } from './CollapsingHeader';
+import { CollapsingHeader } from './CollapsingHeader';
 import { useSectionScroll } from './useSectionScroll';
 import { VehicleSections, type VehicleData } from './VehicleSections';
 
 export function VehicleDetailView(vehicleData: VehicleData) {
-  const headerHeight = useSafeAreaInsets().top + COLLAPSED_HEADER_HEIGHT;
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const { scrollRef, isCollapsed, activeSection, setSectionHeight, handleScroll, scrollToSection } =
     useSectionScroll(headerHeight);
@@ -33,6 +32,7 @@ export function VehicleDetailView(vehicleData: VehicleData) {
         isCollapsed={isCollapsed}
         activeSection={activeSection}
         onSelectSection={scrollToSection}
+        onHeightChange={setHeaderHeight}
       />
     </Column>
   );

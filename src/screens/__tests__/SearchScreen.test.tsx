@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildVehicle } from '../../../dev/fakes/records';
 import { buildSavedSearch, buildSearchSummary } from '../../../dev/fakes/searchRecords';
+import { buildPricedTransport } from '../../../dev/fakes/transportRecords';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
+import type { VehicleCard } from '../../services/api/schema';
 
 function createSearchApi() {
   return createFakeApi()
@@ -72,6 +74,31 @@ describe('results', () => {
   });
 });
 
+describe('transport on a card', () => {
+  async function renderCard(overrides: Partial<VehicleCard>) {
+    const page = { items: [buildVehicle(overrides)], nextCursor: null };
+    await renderSearch(createSearchApi().on('get', '/vehicles', () => page));
+  }
+
+  test('shows the standard price and the total', async () => {
+    await renderCard({ transport: buildPricedTransport() });
+    expect(screen.getByLabelText(/€539.*€8,539/)).toHaveTextContent(/\+€539.*€8,539/);
+  });
+
+  test.each([
+    ['no_tariff', 'No transport'],
+    ['unknown_pickup', 'Pickup unknown'],
+  ] as const)('names reason=%s instead of a price', async (reason, expectedText) => {
+    await renderCard({ transport: { priceEur: null, reason } });
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('is hidden when the lot has closed', async () => {
+    await renderCard({ transport: buildPricedTransport(), status: 'sold' });
+    expect(screen.queryByText('+€539')).toBeNull();
+  });
+});
+
 describe('typed search', () => {
   test('a suggestion sets the make and the model', async () => {
     const { getLastQuery } = await renderSearch();
@@ -83,6 +110,15 @@ describe('typed search', () => {
       sort: 'ending_soonest',
       cursor: null,
     });
+  });
+
+  test('new text replaces the make and the model of a suggestion', async () => {
+    const { getLastQuery } = await renderSearch();
+    await typeQuery('octa');
+    await press('button', /Škoda Octavia/);
+    await typeQuery('golf');
+    await press('button', /golf/);
+    expect(getLastQuery()).toEqual({ query: 'golf', sort: 'ending_soonest', cursor: null });
   });
 
   test('submitted text is searched for and offered again', async () => {
@@ -138,6 +174,17 @@ describe('filter sheet', () => {
     await advanceTime(1000);
     expect(screen.getByText('The minimum is above the maximum.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  test('leaving an invalid range discards its half-typed bound', async () => {
+    await renderSearch();
+    await press('button', 'Filters');
+    await press('button', 'Mileage: Any mileage');
+    fireEvent.changeText(screen.getByLabelText('To'), '50000');
+    fireEvent.changeText(screen.getByLabelText('From'), '9000');
+    fireEvent.changeText(screen.getByLabelText('From'), '90000');
+    await press('button', 'Close');
+    expect(screen.getByRole('button', { name: 'Mileage: Any mileage' })).toBeVisible();
   });
 
   test('a make is found without its accent', async () => {

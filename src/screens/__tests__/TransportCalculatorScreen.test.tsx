@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
+import { buildPurchase } from '../../../dev/fakes/purchaseRecords';
 import { buildUser, buildVehicle } from '../../../dev/fakes/records';
 import { BERLIN_ADDRESS, buildCalculation, buildOffer } from '../../../dev/fakes/transportRecords';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
@@ -109,6 +110,22 @@ test('remembers the destination after a restart', async () => {
   await typePostcode('10115');
   screen.unmount();
   await openCalculator(createApi(), buildUser());
+  expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('10115');
+});
+
+test('opens from a purchase with the delivery address instead of the remembered destination', async () => {
+  const destination = { country: 'DE', postcode: '80331', town: 'München' };
+  const api = createApi(() => buildCalculation({ destination }))
+    .on('get', '/purchases/{purchase_id}', () => buildPurchase())
+    .on('get', '/purchases/{purchase_id}/claims', () => ({ items: [], nextCursor: null }))
+    .on('get', '/purchases/{purchase_id}/transport-order', () => ({ order: null, isEditable: true }));
+  await openCalculator(api);
+  await typePostcode('80331');
+  screen.unmount();
+  await renderApp({ api, user: buildUser(BERLIN_ADDRESS), path: 'purchases/vehicle-1' });
+  await advanceTime(100);
+  fireEvent.press(screen.getByRole('button', { name: 'Book transport' }));
+  await advanceTime(100);
   expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('10115');
 });
 
