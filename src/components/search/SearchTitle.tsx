@@ -38,10 +38,16 @@ export function SearchTitle({ criteria, summary, isLoading, onSave }: Props) {
           </AppText>
         )}
       </Column>
-      <Touchable testID="save-search" disabled={!isOnline} onPress={onSave} style={styles.saveButton}>
+      <Touchable
+        testID="save-search"
+        aria-label={t('savedSearches.save')}
+        disabled={!isOnline}
+        onPress={onSave}
+        style={styles.saveButton}
+      >
         <Icon icon={BookmarkPlus} size={17} color={isOnline ? 'accent' : 'textTertiary'} />
         <AppText variant="label" color={isOnline ? 'textPrimary' : 'textTertiary'}>
-          {t('savedSearches.save')}
+          {t('search.saveButton')}
         </AppText>
       </Touchable>
     </Row>

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { fonts, type ColorName } from '../../constants/theme';
 import { getLabel } from '../../i18n/labels';
 import type { ApiError } from '../../services/api/errors';
@@ -19,6 +19,8 @@ import { TextField } from '../common/TextField';
 import { POSTCODE_EXAMPLES } from './postcodeExamples';
 
 const MAX_POSTCODE_LENGTH = 60;
+// At the default text size. Larger text moves the postcode to its own line, so that no country name breaks.
+const MIN_COUNTRY_WIDTH = 166;
 
 interface Props {
   value: DestinationInput;
@@ -58,6 +60,7 @@ export function DestinationFields({
   accessory,
 }: Props) {
   const { t, i18n } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const example = POSTCODE_EXAMPLES[value.destCountry] ?? '';
   const countries = Object.keys(POSTCODE_EXAMPLES)
@@ -89,7 +92,7 @@ export function DestinationFields({
   return (
     <Column gap="md">
       <Row wrap>
-        <Column style={styles.country}>
+        <Column style={[styles.country, { flexBasis: MIN_COUNTRY_WIDTH * fontScale }]}>
           <SelectField
             label={t('transport.destination.country')}
             options={countries}
@@ -130,7 +133,7 @@ export function DestinationFields({
 }
 
 const styles = StyleSheet.create({
-  country: { flexGrow: 1, flexBasis: 166 },
+  country: { flexGrow: 1, flexShrink: 1 },
   postcode: { flexGrow: 1, flexBasis: 122 },
   input: { minHeight: 52 },
   filledInput: { fontFamily: fonts.monoBold },

@@ -42,7 +42,9 @@ export function ServiceOptions({ offer, value, onChange }: Props) {
                 {isSelected && <Icon icon={Check} size={14} strokeWidth={3} color="textOnFill" />}
               </View>
             </Row>
-            <AppText variant="numberLarge">{formatEur(priceEur)}</AppText>
+            <AppText variant="numberLarge" numberOfLines={1} adjustsFontSizeToFit>
+              {formatEur(priceEur)}
+            </AppText>
             <AppText variant="caption" color="textSecondary">
               {t(`transport.calculator.duration.${service}`, { count: leadDays, percent })}
             </AppText>
@@ -55,7 +57,13 @@ export function ServiceOptions({ offer, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   options: { alignItems: 'stretch' },
-  option: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderWidth: 2 },
+  option: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderWidth: 2,
+  },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   name: { flex: 1 },
   radio: {

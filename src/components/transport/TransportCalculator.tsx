@@ -6,9 +6,10 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import Ship from 'lucide-react-native/icons/ship';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveLot } from '../../hooks/useLiveLot';
 import { getErrorMessage, getLabel } from '../../i18n/labels';
 import type { UnavailableReason, VehicleCard } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
@@ -31,6 +32,7 @@ export function TransportCalculator({ vehicle }: { vehicle: VehicleCard }) {
   const { formatKm } = useFormatters();
   const navigation = useNavigation();
   const address = useDeliveryAddress();
+  const isWon = useLiveLot(vehicle).bidStatus === 'won';
   const { input, setInput, service, setService, calculation, error, refetch } = useTransportCalculation(
     vehicle.id,
   );
@@ -118,6 +120,17 @@ export function TransportCalculator({ vehicle }: { vehicle: VehicleCard }) {
     );
   }
 
+  // Until the vehicle is won the footer has no action, so it scrolls instead of covering the prices.
+  const footer = (
+    <CalculatorFooter
+      vehicle={vehicle}
+      hasPrice={!!offer}
+      onBook={() =>
+        navigation.navigate('TransportBooking', { vehicleId: vehicle.id, ...destination, service })
+      }
+    />
+  );
+
   return (
     <>
       <ScreenContent keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
@@ -137,16 +150,14 @@ export function TransportCalculator({ vehicle }: { vehicle: VehicleCard }) {
           />
         </RouteCard>
         {renderResult()}
+        <View style={styles.scrollingFooter}>{!isWon && footer}</View>
       </ScreenContent>
-      <CalculatorFooter
-        vehicle={vehicle}
-        hasPrice={!!offer}
-        onBook={() =>
-          navigation.navigate('TransportBooking', { vehicleId: vehicle.id, ...destination, service })
-        }
-      />
+      {isWon && footer}
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  scrollingFooter: { marginTop: 'auto', marginHorizontal: -spacing.xl },
+});

@@ -39,7 +39,7 @@ export function TransportPriceLabel({ vehicle }: { vehicle: VehicleCard }) {
         <Icon icon={Truck} size={13} color="textSecondary" />
         <AppText variant="captionSmall" color="textSecondary">{`+${amounts.price}`}</AppText>
       </Row>
-      <AppText variant="captionSmall" color="textSecondary">{`=\u00a0${amounts.total}`}</AppText>
+      <AppText variant="captionSmall">{`=\u00a0${amounts.total}`}</AppText>
     </Column>
   );
 }

@@ -58,11 +58,13 @@ export function CollapsingHeader({
         <FavouriteButton vehicle={vehicle} variant={buttonVariant} />
       </Row>
       {isCollapsed && (
-        <UnderlineTabs
-          options={SECTIONS.map(value => ({ value, label: t(`vehicle.sections.${value}`) }))}
-          value={activeSection}
-          onChange={onSelectSection}
-        />
+        <View style={styles.tabs}>
+          <UnderlineTabs
+            options={SECTIONS.map(value => ({ value, label: t(`vehicle.sections.${value}`) }))}
+            value={activeSection}
+            onChange={onSelectSection}
+          />
+        </View>
       )}
     </View>
   );
@@ -70,6 +72,7 @@ export function CollapsingHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, gap: spacing.xs, paddingHorizontal: spacing.xl },
+  tabs: { marginHorizontal: -spacing.md },
   passThrough: { pointerEvents: 'box-none' },
   background: { backgroundColor: colors.background, pointerEvents: 'none' },
 });

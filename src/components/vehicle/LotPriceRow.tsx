@@ -19,7 +19,7 @@ export function LotPriceRow({ vehicle }: { vehicle: VehicleCard }) {
   const lot = useLiveLot(vehicle);
   return (
     <Row wrap gap="xs" style={styles.row}>
-      <Row gap="sm" style={styles.price}>
+      <Row style={styles.price}>
         <Column>
           {lot.currentBidEur === null && (
             <AppText variant="captionSmall" color="textTertiary">

@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLabel } from '../../i18n/labels';
@@ -19,10 +19,14 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 
 const MISSING_VALUE = '–';
+/** The window width that three columns need at the default text size. */
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 export function SpecificationGrid({ card, detail }: { card: VehicleCard; detail?: VehicleDetail }) {
   const { t } = useTranslation();
   const { formatKm, formatRegistration } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
   const cells = [
     { icon: Calendar, label: t('vehicle.registered'), value: formatRegistration(card.firstRegistration) },
     { icon: Fuel, label: t('vehicle.fuel'), value: t(`common.fuel.${card.fuel}`) },
@@ -44,7 +48,7 @@ export function SpecificationGrid({ card, detail }: { card: VehicleCard; detail?
       </Row>
       <View style={styles.grid}>
         {cells.map(({ icon, label, value }) => (
-          <Column key={label} gap="xxs" style={styles.cell}>
+          <Column key={label} gap="xxs" style={[styles.cell, { width: cellWidth }]}>
             <Row gap="xs">
               <Icon icon={icon} size={13} color="textTertiary" />
               <AppText variant="caption" color="textTertiary">
@@ -63,7 +67,6 @@ const styles = StyleSheet.create({
   mileage: { minHeight: 50, padding: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
   cell: {
-    width: '33.33%',
     paddingVertical: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,

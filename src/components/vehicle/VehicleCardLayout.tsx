@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   dimmedPhoto: { opacity: 0.4 },
   linkWithoutFooter: { paddingBottom: 0 },
   summary: { alignItems: 'stretch' },
-  photo: { width: 136, minHeight: 96, maxHeight: 120, borderRadius: radii.thumbnail },
+  photo: { width: '40%', minHeight: 96, maxHeight: 120, borderRadius: radii.thumbnail },
   text: { paddingVertical: spacing.xs },
   make: { marginRight: HEART_OVERLAP, marginBottom: spacing.xxs },
   facts: { marginTop: 'auto', paddingTop: spacing.xs },

@@ -11,7 +11,7 @@ export function VehicleListSkeleton() {
       {range(ROW_COUNT).map(index => (
         <Card key={index} gap="md" style={cardStyles.photoPadding}>
           <Row gap="lg">
-            <SkeletonBlock width={136} height={96} />
+            <SkeletonBlock width="40%" height={96} />
             <Column fill gap="lg">
               <SkeletonBlock width="40%" height={10} />
               <SkeletonBlock width="85%" height={14} />
