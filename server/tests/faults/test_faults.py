@@ -8,7 +8,6 @@ from uuid import uuid4
 import pytest
 from aiosmtpd.controller import Controller
 
-from lotlane.jobs import EXCLUSIVE_JOBS
 from tests.support.factory import build_auction_body, build_vehicle_body, format_time_from_now
 from tests.support.processes import HOST
 from tests.support.purchases import DESCRIPTION, encode_photo, set_status
@@ -155,6 +154,7 @@ async def test_claim_gets_503_until_the_upload_storage_is_writable(deployment, t
 
 
 async def test_blocked_jobs_do_not_starve_closing(deployment, traffic):
+    # The hourly deletion of expired quotes does not run during the test.
     one_table_per_job = [
         "device_tokens",
         "auction_announcements",
@@ -163,12 +163,12 @@ async def test_blocked_jobs_do_not_starve_closing(deployment, traffic):
         "outgoing_mails",
     ]
     async with deployment.lock_tables(*one_table_per_job):
-        await deployment.wait_for_blocked_workers(len(EXCLUSIVE_JOBS))
+        await deployment.wait_for_blocked_workers(len(one_table_per_job))
         for lot_id in traffic.lot_ids[:2]:
             await deployment.close_lots([lot_id])
-        blocked_workers = await deployment.wait_for_blocked_workers(len(EXCLUSIVE_JOBS))
+        blocked_workers = await deployment.wait_for_blocked_workers(len(one_table_per_job))
 
-    assert len(blocked_workers) == len(EXCLUSIVE_JOBS)
+    assert len(blocked_workers) == len(one_table_per_job)
     await traffic.finish_and_verify()
 
 
