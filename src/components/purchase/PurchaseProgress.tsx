@@ -75,7 +75,7 @@ export function PurchaseProgress({ purchase }: { purchase: PurchaseResponse }) {
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: 14 },
   // Starts from the label's width, so that a long word is not broken.
-  step: { flexGrow: 1, flexShrink: 1 },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: 76 },
   markerRow: { gap: 0, marginBottom: spacing.xs },
   line: { flex: 1, height: 2 },
   track: { backgroundColor: colors.borderStrong },
