@@ -1,16 +1,16 @@
 """Resolves a bearer token to the buyer who sent it."""
 
 from dataclasses import dataclass
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 
 from lotlane.accounts.models import Company, CompanyStatus, User, UserSession
 from lotlane.accounts.tokens import InvalidTokenError, decode_session_id
-from lotlane.core.context import AppContext, Context
+from lotlane.core.context import AppContext, Context, get_context
 from lotlane.core.errors import ApiError, ErrorCode
 from lotlane.core.rate_limits import SessionRequestLimit
 
@@ -51,8 +51,10 @@ def require_active_company(status: CompanyStatus) -> None:
         raise ApiError(ErrorCode.COMPANY_PENDING, "The company has status=pending")
 
 
-def authorize_buyer(row: Row[*tuple[Any, ...]] | None) -> Buyer:
-    """Return the buyer in a row of `SELECT_BUYER`, if the session exists and the company is active."""
+async def load_buyer(context: AppContext, session_id: UUID) -> Buyer:
+    """Return the session's buyer, if the session exists and the company is active."""
+    async with context.database.connect() as connection:
+        row = (await connection.execute(SELECT_BUYER, {"session_id": session_id})).first()
     if row is None:
         raise InvalidTokenError
     require_active_company(row.company_status)
@@ -61,22 +63,21 @@ def authorize_buyer(row: Row[*tuple[Any, ...]] | None) -> Buyer:
     )
 
 
-async def load_buyer(context: AppContext, session_id: UUID) -> Buyer:
-    async with context.database.connect() as connection:
-        result = await connection.execute(SELECT_BUYER, {"session_id": session_id})
-    return authorize_buyer(result.first())
+class SessionBearer(HTTPBearer):
+    """One dependency without sub-dependencies, because FastAPI's cost per dependency shows in a bid."""
 
-
-async def get_session_id(context: Context, credentials: BearerCredentials) -> UUID:
-    if credentials is None:
-        raise InvalidTokenError
-    session_id = decode_session_id(context.settings, credentials.credentials)
-    SESSION_REQUEST_LIMIT.count_request(session_id)
-    return session_id
+    async def __call__(self, request: Request) -> UUID:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise InvalidTokenError
+        context = await get_context(request)
+        session_id = decode_session_id(context.settings, credentials.credentials)
+        SESSION_REQUEST_LIMIT.count_request(session_id)
+        return session_id
 
 
 # The token's signature is verified, but its session and company are not yet checked.
-SessionId = Annotated[UUID, Depends(get_session_id)]
+SessionId = Annotated[UUID, Depends(SessionBearer(scheme_name="HTTPBearer", auto_error=False))]
 
 
 async def get_current_buyer(context: Context, session_id: SessionId) -> Buyer:

@@ -11,11 +11,12 @@ from lotlane.accounts.models import User
 from lotlane.auctions.lots import Lot, build_lot_state
 from lotlane.bidding.errors import BidRejectedError
 from lotlane.bidding.proxy_rules import Decision, ProxyBidder, decide_proxy_bid, replace_proxy_bid
+from lotlane.bidding.publishing import publish_lot
 from lotlane.bidding.rules import find_amount_error, find_timing_error
 from lotlane.bidding.schemas import ProxyBidResponse
 from lotlane.bidding.storage import Snapshot, get_lot_lock, read_snapshot, write_decision
 from lotlane.core.context import AppContext
-from lotlane.realtime.publishing import UserEvent, publish_lots, publish_user_events
+from lotlane.realtime.publishing import UserEvent, publish_user_events
 
 logger = structlog.get_logger()
 
@@ -37,7 +38,7 @@ async def update_proxy_bid(
 
     buyer, lot = snapshot.buyer, decision.lot if decision else snapshot.lot
     if lot.version != snapshot.lot.version:
-        await publish_lots(context, [lot])
+        await publish_lot(context, lot)
     elif decision:
         await publish_to_company(context, lot, buyer.company_id)
     return ProxyBidResponse(vehicle=build_lot_state(lot, buyer.company_id, buyer.user_id))

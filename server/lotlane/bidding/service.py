@@ -10,12 +10,12 @@ from lotlane.auctions.lots import Lot, build_lot_state
 from lotlane.bidding.errors import BidRejectedError
 from lotlane.bidding.models import Bid, BidState
 from lotlane.bidding.proxy_rules import decide_manual_bid
+from lotlane.bidding.publishing import publish_lot
 from lotlane.bidding.rules import find_rejection_reason
 from lotlane.bidding.schemas import BidRecord, BidRequest, BidResponse
 from lotlane.bidding.storage import Snapshot, get_lot_lock, read_snapshot, write_decision
 from lotlane.core.context import AppContext
 from lotlane.core.errors import ErrorCode, NotFoundError
-from lotlane.realtime.publishing import publish_lots
 
 INSERT_BID = insert(Bid)
 
@@ -36,7 +36,7 @@ async def submit_bid(
     if bid.reject_reason:
         raise BidRejectedError(bid.reject_reason, bid.amount_eur, lot, snapshot.buyer)
     if lot.version != snapshot.lot.version:
-        await publish_lots(context, [lot])
+        await publish_lot(context, lot)
     return BidResponse(bid=bid, vehicle=build_lot_state(lot, bid.company_id, bid.user_id))
 
 

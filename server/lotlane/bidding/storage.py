@@ -10,13 +10,14 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from weakref import WeakValueDictionary
 
+from pydantic import BaseModel
 from pydantic_core import to_json
-from sqlalchemy import bindparam, case, exists, func, select, text, true
+from sqlalchemy import Text, bindparam, case, cast, exists, func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlalchemy.orm import aliased
 
-from lotlane.accounts.authentication import SELECT_BUYER, Buyer, authorize_buyer
+from lotlane.accounts.authentication import SELECT_BUYER, Buyer, require_active_company
 from lotlane.accounts.models import Company, CompanyStatus
+from lotlane.accounts.tokens import InvalidTokenError
 from lotlane.auctions.lots import SELECT_LOTS, Lot
 from lotlane.auctions.models import Vehicle
 from lotlane.bidding.models import Bid
@@ -27,15 +28,23 @@ from lotlane.core.errors import NotFoundError
 # A decision that waited longer for the row lock is made again, so that its clock reading is current.
 MAX_DECISION_AGE = timedelta(seconds=1)
 
-_lot = SELECT_LOTS.where(Vehicle.id == bindparam("vehicle_id")).subquery()
-_leader = aliased(Company)
-_leader_status = select(_leader.status).where(_leader.id == _lot.c.leading_company_id).scalar_subquery()
-SELECT_SNAPSHOT = SELECT_BUYER.outerjoin(_lot, true()).add_columns(
-    _lot,
-    func.clock_timestamp().label("now"),
-    exists().where(Bid.id == bindparam("bid_id")).label("is_bid_stored"),
-    case((_lot.c.proxy_bid.is_not(None), _leader_status)).label("proxy_company_status"),
+_buyer = SELECT_BUYER.subquery("buyer")
+_lot = SELECT_LOTS.where(Vehicle.id == bindparam("vehicle_id")).subquery("lot")
+_leader_status = select(Company.status).where(Company.id == _lot.c.leading_company_id).scalar_subquery()
+_snapshot = (
+    select(
+        _buyer.table_valued().label("buyer"),
+        _buyer.c.company_status,
+        _lot.table_valued().label("lot"),
+        func.clock_timestamp().label("now"),
+        exists().where(Bid.id == bindparam("bid_id")).label("is_bid_stored"),
+        case((_lot.c.proxy_bid.is_not(None), _leader_status)).label("proxy_company_status"),
+    )
+    .outerjoin_from(_buyer, _lot, true())
+    .subquery("snapshot")
 )
+# Both statements exchange JSON, because the driver's cost grows with each column and each parameter.
+SELECT_SNAPSHOT = select(cast(func.to_json(_snapshot.table_valued()), Text).label("snapshot"))
 
 # `locked_lot` is materialized so that `clock_timestamp()` is read after any wait for the lock.
 WRITE_DECISION = text("""
@@ -45,15 +54,18 @@ WRITE_DECISION = text("""
         FOR NO KEY UPDATE
     ), updated_lot AS (
         UPDATE vehicles
-        SET version = :version, current_bid_eur = :current_bid_eur, bid_count = :bid_count,
-            leading_company_id = :leading_company_id, highest_bids = CAST(:highest_bids AS jsonb),
-            lot_ends_at = :lot_ends_at, proxy_bid = CAST(:proxy_bid AS jsonb), proxy_version = :proxy_version
+        SET (version, current_bid_eur, bid_count, leading_company_id, highest_bids, lot_ends_at, proxy_bid,
+             proxy_version) = (
+            SELECT version, current_bid_eur, bid_count, leading_company_id, highest_bids, lot_ends_at,
+                proxy_bid, proxy_version
+            FROM jsonb_populate_record(NULL::vehicles, CAST(:lot AS jsonb))
+        )
         WHERE id = (SELECT id FROM locked_lot WHERE clock_timestamp() < :deadline)
         RETURNING id, make || ' ' || model AS title, current_bid_eur, highest_bids
     ), previous_leading_bid AS (
         UPDATE bids SET state = 'outbid'
         WHERE vehicle_id = (SELECT id FROM updated_lot) AND state IN ('leading', 'won')
-          AND amount_eur < :current_bid_eur
+          AND amount_eur < (SELECT current_bid_eur FROM updated_lot)
         RETURNING company_id
     ), outbid_alerts AS (
         INSERT INTO alerts (user_id, type, target_id, title, parameters)
@@ -78,6 +90,15 @@ def get_lot_lock(vehicle_id: UUID) -> asyncio.Lock:
     return _lot_locks.setdefault(vehicle_id, asyncio.Lock())
 
 
+class SnapshotRow(BaseModel):
+    buyer: Buyer
+    company_status: CompanyStatus
+    lot: Lot | None
+    now: datetime
+    is_bid_stored: bool
+    proxy_company_status: CompanyStatus | None
+
+
 @dataclass(frozen=True)
 class Snapshot:
     buyer: Buyer
@@ -92,15 +113,18 @@ async def read_snapshot(
     connection: AsyncConnection, session_id: UUID, vehicle_id: UUID, bid_id: UUID | None = None
 ) -> Snapshot:
     parameters = {"session_id": session_id, "vehicle_id": vehicle_id, "bid_id": bid_id}
-    row = (await connection.execute(SELECT_SNAPSHOT, parameters)).first()
-    buyer = authorize_buyer(row)
-    if row is None or row.id is None:
+    row_json = await connection.scalar(SELECT_SNAPSHOT, parameters)
+    if row_json is None:
+        raise InvalidTokenError
+    row = SnapshotRow.model_validate_json(row_json)
+    require_active_company(row.company_status)
+    lot = row.lot
+    if lot is None:
         raise NotFoundError("Vehicle", vehicle_id)
-    lot = Lot.model_validate(row._asdict())
     proxy_leader = None
-    if lot.proxy_bid and row.proxy_company_status == CompanyStatus.ACTIVE:
-        proxy_leader = ProxyBidder(row.leading_company_id, lot.proxy_bid.user_id, lot.proxy_bid.amount_eur)
-    return Snapshot(buyer, lot, row.now, row.is_bid_stored, proxy_leader)
+    if lot.leading_company_id and lot.proxy_bid and row.proxy_company_status == CompanyStatus.ACTIVE:
+        proxy_leader = ProxyBidder(lot.leading_company_id, lot.proxy_bid.user_id, lot.proxy_bid.amount_eur)
+    return Snapshot(row.buyer, lot, row.now, row.is_bid_stored, proxy_leader)
 
 
 async def write_decision(
@@ -114,14 +138,7 @@ async def write_decision(
         "expected_version": previous_lot.version,
         "expected_proxy_version": previous_lot.proxy_version,
         "deadline": min(deadline, expires_at or deadline),
-        "version": lot.version,
-        "current_bid_eur": lot.current_bid_eur,
-        "bid_count": lot.bid_count,
-        "leading_company_id": lot.leading_company_id,
-        "highest_bids": to_json(lot.highest_bids).decode(),
-        "lot_ends_at": lot.lot_ends_at,
-        "proxy_bid": lot.proxy_bid.model_dump_json() if lot.proxy_bid else None,
-        "proxy_version": lot.proxy_version,
+        "lot": lot.model_dump_json(),
         "outbid_user_ids": to_json(find_outbid_user_ids(previous_lot, decision.bids)).decode(),
         "bids": to_json(decision.bids, by_alias=False).decode(),
     }

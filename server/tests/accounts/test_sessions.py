@@ -1,4 +1,8 @@
+import time
+
 import pytest
+
+from lotlane.accounts.tokens import TOKEN_LIFETIME
 
 PASSWORD = "correct horse battery"
 
@@ -59,3 +63,10 @@ async def test_failed_sign_ins_do_not_lock_out_a_colleague(factory, client):
     for _ in range(11):
         await sign_in(client, "jonas@dealer.example")
     assert (await sign_in(client, colleague.email)).status_code == 200
+
+
+async def test_token_that_was_accepted_before_still_expires(buyer, monkeypatch):
+    await buyer.get_json("/me")
+    expired_at_sec = time.time() + TOKEN_LIFETIME.total_seconds() + 1
+    monkeypatch.setattr(time, "time", lambda: expired_at_sec)
+    assert (await buyer.get("/me")).json()["code"] == "invalid_token"
