@@ -19,7 +19,7 @@ from lotlane.auction_overview.status import (
     NEXT_CHANGE_AT,
     SELECT_FROM_AUCTIONS,
     STATUS,
-    STATUS_CONDITIONS,
+    STATUS_FILTERS,
 )
 from lotlane.auctions.models import Auction, AuctionStatus, LotStatus, Vehicle
 from lotlane.core.context import AppContext
@@ -38,7 +38,7 @@ SORT_ORDERS = {
 }
 
 SELECT_HIGHLIGHTS = SELECT_AUCTION_CARDS.where(Auction.lot_count > 0).limit(HIGHLIGHT_COUNT)
-SELECT_CLOSING_SOONEST = SELECT_HIGHLIGHTS.where(STATUS_CONDITIONS[AuctionStatus.LIVE]).order_by(
+SELECT_CLOSING_SOONEST = SELECT_HIGHLIGHTS.where(STATUS_FILTERS[AuctionStatus.LIVE]).order_by(
     *CLOSING_SOONEST.keys
 )
 SELECT_NEW_AUCTIONS = SELECT_HIGHLIGHTS.where(
@@ -70,7 +70,7 @@ async def list_auctions(
 ) -> Page[AuctionCard]:
     statement = SELECT_AUCTION_CARDS.where(IS_LISTED)
     if status:
-        statement = statement.where(STATUS_CONDITIONS[status])
+        statement = statement.where(STATUS_FILTERS[status])
     if countries:
         statement = statement.where(Auction.country.in_(countries))
     async with context.database.connect() as connection:

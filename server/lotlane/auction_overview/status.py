@@ -2,10 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import case, func, select, true
+from sqlalchemy import any_, case, func, select, true
 
 from lotlane.auction_overview.models import IS_OFFERED_IN_AUCTION
 from lotlane.auctions.models import Auction, AuctionStatus, Vehicle
+from lotlane.search.models import OpenLot
 
 CLOSED_AUCTION_VISIBILITY = timedelta(days=30)
 
@@ -25,10 +26,22 @@ HAS_STARTED = Auction.starts_at <= func.now()
 HAS_CLOSED = func.now() >= CLOSES_AT
 IS_LISTED = func.now() - CLOSED_AUCTION_VISIBILITY <= CLOSES_AT
 
+# A loose index scan: one probe per auction with open lots, instead of one row per lot.
+_first_id = select(OpenLot.auction_id).order_by(OpenLot.auction_id).limit(1)
+_ids = select(_first_id.scalar_subquery().label("id")).cte("auction_ids", recursive=True, nesting=True)
+_ids = _ids.union_all(
+    select(_first_id.where(OpenLot.auction_id > _ids.c.id).scalar_subquery()).where(_ids.c.id.is_not(None))
+)
+# Implied by `~HAS_CLOSED`. Indexes answer it, which saves finding the last lot of every past auction.
+MAY_BE_OPEN = (Auction.ends_at > func.now()) | (
+    Auction.id == any_(func.array(select(_ids.c.id).scalar_subquery()))
+)
+
 STATUS_CONDITIONS = {
     AuctionStatus.UPCOMING: ~HAS_STARTED,
     AuctionStatus.LIVE: HAS_STARTED & ~HAS_CLOSED,
     AuctionStatus.CLOSED: HAS_STARTED & HAS_CLOSED,
 }
 STATUS = case(*((condition, status.value) for status, condition in STATUS_CONDITIONS.items()))
+STATUS_FILTERS = STATUS_CONDITIONS | {AuctionStatus.LIVE: MAY_BE_OPEN & STATUS_CONDITIONS[AuctionStatus.LIVE]}
 NEXT_CHANGE_AT = case((~HAS_STARTED, Auction.starts_at), (~HAS_CLOSED, CLOSES_AT))

@@ -1,6 +1,7 @@
 from fractions import Fraction
+from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, SelectBase, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlane.accounts.authentication import Buyer
@@ -9,8 +10,14 @@ from lotlane.auctions.models import Vehicle
 from lotlane.core.context import AppContext
 from lotlane.core.text import normalize_text
 from lotlane.purchases.models import Purchase
-from lotlane.recommendations.schemas import Recommendation
-from lotlane.recommendations.scoring import BuyerInterests, build_reason, build_score, build_score_terms
+from lotlane.recommendations.schemas import Recommendation, RecommendationReason
+from lotlane.recommendations.scoring import (
+    BuyerInterests,
+    ScoreTerm,
+    build_reason,
+    build_score,
+    build_score_terms,
+)
 from lotlane.search.models import OpenLot
 from lotlane.vehicles.cards import build_vehicle_cards, select_vehicle_cards
 
@@ -44,23 +51,42 @@ async def load_interests(connection: AsyncConnection, buyer: Buyer) -> BuyerInte
     )
 
 
+def select_best_lots(terms: list[ScoreTerm]) -> Select[UUID, int]:
+    score = build_score(terms).label("score")
+    return (
+        select(OpenLot.id, score)
+        .where(OpenLot.lot_ends_at > func.now())
+        .order_by(score.desc(), OpenLot.lot_ends_at, OpenLot.id)
+        .limit(RECOMMENDATION_COUNT)
+    )
+
+
+def select_candidates(terms: list[ScoreTerm]) -> SelectBase:
+    """Read the lots of the preferred makes by index, and scan the others only if one could still rank."""
+    best_lots = select_best_lots(terms)
+    if not terms or terms[0].reason != RecommendationReason.PREFERRED_MAKE:
+        return best_lots
+    make_term, *other_terms = terms
+    preferred_lots = best_lots.where(make_term.condition).cte()
+    max_other_score = sum(term.points for term in other_terms)
+    unbeatable_count = select(func.count()).where(preferred_lots.c.score > max_other_score).scalar_subquery()
+    return union_all(
+        select(preferred_lots),
+        select_best_lots(other_terms).where(~make_term.condition, unbeatable_count < RECOMMENDATION_COUNT),
+    )
+
+
 async def list_recommendations(context: AppContext, buyer: Buyer) -> list[Recommendation]:
     async with context.database.connect() as connection:
         terms = build_score_terms(await load_interests(connection, buyer))
-        score = build_score(terms).label("score")
-        best_lots = (
-            select(OpenLot.id, score)
-            .where(OpenLot.lot_ends_at > func.now())
-            .order_by(score.desc(), OpenLot.lot_ends_at, OpenLot.id)
-            .limit(RECOMMENDATION_COUNT)
-            .subquery()
-        )
+        candidates = select_candidates(terms).subquery()
         result = await connection.execute(
             select_vehicle_cards(buyer)
-            .join(best_lots, best_lots.c.id == Vehicle.id)
+            .join(candidates, candidates.c.id == Vehicle.id)
             .join(OpenLot, OpenLot.id == Vehicle.id)
-            .add_columns(best_lots.c.score, build_reason(terms).label("reason"))
-            .order_by(best_lots.c.score.desc(), Vehicle.lot_ends_at, Vehicle.id)
+            .add_columns(candidates.c.score, build_reason(terms).label("reason"))
+            .order_by(candidates.c.score.desc(), Vehicle.lot_ends_at, Vehicle.id)
+            .limit(RECOMMENDATION_COUNT)
         )
         rows = result.all()
         cards = await build_vehicle_cards(context, connection, buyer, rows)

@@ -18,6 +18,7 @@ from sqlalchemy import (
     any_,
     case,
     cast,
+    false,
     func,
     literal,
     literal_column,
@@ -121,8 +122,12 @@ OPEN_LOT_STATUS = case(
     (OpenLot.starts_at > func.now(), quote_status(AuctionStatus.UPCOMING)),
     else_=quote_status(AuctionStatus.LIVE),
 )
-SELECT_OPEN_LOTS = select(OpenLot.__table__, OPEN_LOT_STATUS.label("auction_status"))
-SELECT_CLOSED_LOTS = select(ClosedLot.__table__, quote_status(AuctionStatus.CLOSED).label("auction_status"))
+SELECT_OPEN_LOTS = select(
+    OpenLot.__table__, OPEN_LOT_STATUS.label("auction_status"), false().label("is_closed")
+)
+SELECT_CLOSED_LOTS = select(
+    ClosedLot.__table__, quote_status(AuctionStatus.CLOSED).label("auction_status"), true().label("is_closed")
+)
 
 OPEN_LOTS = SELECT_OPEN_LOTS.subquery("lots")
 ALL_LOTS = union_all(SELECT_OPEN_LOTS, SELECT_CLOSED_LOTS).subquery("all_lots")

@@ -1,7 +1,7 @@
 from sqlalchemy import FromClause, select
 
 from lotlane.accounts.authentication import Buyer
-from lotlane.auctions.models import Vehicle
+from lotlane.auctions.models import AuctionStatus, Vehicle
 from lotlane.core.context import AppContext
 from lotlane.core.pagination import Page, PageRequest, SortOrder, build_page_statement, split_page
 from lotlane.search.filters import build_condition, build_operands, get_searched_lots
@@ -29,6 +29,9 @@ async def list_vehicles(context: AppContext, buyer: Buyer, query: VehicleListQue
 
     # The page is cut from the narrow table first, so that only its rows are joined to `vehicles`.
     matches = select().select_from(lots).where(build_condition(lots, build_operands(query)))
+    if query.auction_status == [AuctionStatus.CLOSED]:
+        # Redundant, but constant within each table, so that the planner skips the open lots.
+        matches = matches.where(lots.c.is_closed)
     sort_key, vehicle_id = build_page_statement(matches, order, page).subquery().c
     statement = (
         select_vehicle_cards(buyer)

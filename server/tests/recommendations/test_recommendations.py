@@ -75,3 +75,14 @@ async def test_purchases_count_for_colleagues_and_not_for_other_companies(factor
     await factory.create_purchase(buyer)
     await factory.create_lot()
     assert [(await list_recommendations(client))[0]["score"] for client in (colleague, rival)] == [3, 0]
+
+
+async def test_other_make_outranks_20_lots_of_a_preferred_make(factory, buyer):
+    await buyer.patch("/me", json={"preferredMakes": ["Fiat"], "preferredCountries": ["DE"]})
+    purchased_vehicle = {"make": "Audi", "model": "A4", "mileageKm": 100_000, "locationCountry": "DE"}
+    await factory.create_purchase(buyer, **purchased_vehicle)
+    bodies = [build_vehicle_body(**UNRELATED_VEHICLE) for _ in range(20)]
+    await factory.publish_vehicles(await factory.create_auction(), bodies)
+    expected_id = await factory.create_lot(**purchased_vehicle)
+    ids = await list_recommended_ids(buyer)
+    assert (ids[0], len(ids)) == (expected_id, 20)
