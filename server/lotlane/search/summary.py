@@ -100,11 +100,14 @@ def build_summary_statement(criteria: SearchCriteria) -> CompoundSelect[str, Any
     is_match = build_condition(lots, operands)
     is_ending_soon = lots.c.lot_ends_at.between(func.now(), func.now() + ENDING_SOON_PERIOD)
     middle_mileages_km = func.percentile_disc(MIDDLE_PERCENTILES).within_group(lots.c.mileage_km)
+    # Always true. It rules out an index-only scan, which takes three times as long once bids have touched
+    # most pages.
+    has_price = lots.c.price_eur > 0
     branches = [
         select_option_counts(lots, operands),
         select_counts(lots, operands, "make", lots.c.make, ["make"]),
         select_counts(lots, operands, "price", lots.c.price_eur, ["price_min", "price_max"]),
-        select_value("middle_mileages_km", middle_mileages_km, is_match),
+        select_value("middle_mileages_km", middle_mileages_km, is_match, has_price),
         select_value("ending_soon_count", func.count(), is_match, is_ending_soon, ~lots.c.is_withdrawn),
     ]
     if criteria.make or criteria.model:
