@@ -40,7 +40,7 @@ const commands = [
     'api',
     `uvicorn --factory dev.api:create_development_app --host ${DEV_HOST} --port ${API_PORT} --log-level warning --ws-per-message-deflate false --ws-max-size 65536`,
   ),
-  buildPythonCommand('worker', 'celery --quiet -A dev.worker worker --beat --concurrency 2'),
+  buildPythonCommand('worker', 'celery --quiet -A dev.worker worker --beat'),
   !options['no-rivals'] && buildPythonCommand('rivals', 'dev.rivals'),
   {
     name: 'preview',

@@ -19,6 +19,7 @@ interface Options {
 export function createFakeApi(): FakeApi {
   return new FakeApi()
     .on('get', '/health', () => ({ serverTime: new Date().toISOString() }))
+    .on('get', '/vehicles/{vehicle_id}/clock', () => ({ serverTime: new Date().toISOString() }))
     .on('get', '/lots', () => ({ items: [] }));
 }
 

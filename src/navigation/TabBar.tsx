@@ -18,6 +18,8 @@ import type { TabParamList } from './types';
 
 const TAB_ICONS = { Home: House, Auctions: Gavel, Search, Favourites: Heart, Activity: ReceiptText };
 const SEARCH_BUTTON_SIZE = 58;
+// Five labels share the width of the screen.
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 interface Props {
   names: (keyof TabParamList)[];
@@ -47,7 +49,7 @@ export function TabBar({ names, selectedIndex, onSelect }: Props) {
               style={styles.tab}
             >
               {name === 'Search' ? <SearchButton /> : <Icon icon={TAB_ICONS[name]} size={22} color={color} />}
-              <AppText variant="captionSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText variant="captionSmall" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
                 {label}
               </AppText>
               {name === 'Activity' && <CountBadge count={outbidCount} style={styles.badge} />}

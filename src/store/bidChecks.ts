@@ -10,7 +10,7 @@ import type { AppThunk, RootState } from './store';
 const BID_TRANSACTION_TIMEOUT_MS = 5000;
 const CHECK_INTERVAL_MS = 1000;
 const UNTRACKED = { track: false };
-const { checkBid, checkLot, checkServerTime } = biddingApi.endpoints;
+const { checkBid, checkLot, checkLotClock } = biddingApi.endpoints;
 
 /** False also after a sign-out, which clears the pending requests from the store. */
 export function isBidPending(state: RootState, request: PendingBid): boolean {
@@ -53,14 +53,14 @@ function checkOutcome(request: PendingBid): AppThunk<Promise<BidOutcome | null>>
   };
 }
 
-/** The server confirms the time, because the app's estimate of it can be wrong just after a start. */
-function hasDeadlinePassed({ expiresAt }: PendingBid): AppThunk<Promise<boolean>> {
+/** Asks the server, which first waits for a stalled write. The app's clock can also be wrong after a start. */
+function hasDeadlinePassed({ expiresAt, vehicleId }: PendingBid): AppThunk<Promise<boolean>> {
   const deadlineMs = Date.parse(expiresAt) + BID_TRANSACTION_TIMEOUT_MS;
   return async dispatch => {
     if (getServerTimeMs() <= deadlineMs) {
       return false;
     }
-    const { data } = await dispatch(checkServerTime.initiate(undefined, UNTRACKED));
+    const { data } = await dispatch(checkLotClock.initiate(vehicleId, UNTRACKED));
     return data !== undefined && Date.parse(data.serverTime) > deadlineMs;
   };
 }

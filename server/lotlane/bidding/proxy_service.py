@@ -45,13 +45,14 @@ async def update_proxy_bid(
 
 
 def decide_update(snapshot: Snapshot, amount_eur: int | None, expires_at: datetime | None) -> Decision | None:
-    """Return None for the cancellation of a proxy bid that does not exist."""
+    """Return None if the company already has the requested maximum, or has none to cancel."""
     lot, buyer = snapshot.lot, snapshot.buyer
     if timing_error := find_timing_error(lot, expires_at, snapshot.now):
         raise BidRejectedError(timing_error, amount_eur, lot, buyer)
+    if amount_eur == build_lot_state(lot, buyer.company_id, buyer.user_id).proxy_bid_eur:
+        return None
     if amount_eur is None:
-        has_proxy_bid = lot.proxy_bid is not None and lot.leading_company_id == buyer.company_id
-        return replace_proxy_bid(lot, buyer.company_id, None) if has_proxy_bid else None
+        return replace_proxy_bid(lot, buyer.company_id, None)
     if amount_error := find_amount_error(lot, amount_eur):
         raise BidRejectedError(amount_error, amount_eur, lot, buyer)
     bidder = ProxyBidder(buyer.company_id, buyer.user_id, amount_eur)
@@ -70,7 +71,11 @@ async def publish_to_company(context: AppContext, lot: Lot, company_id: UUID) ->
         )
         for user_id in user_ids
     ]
+    await context.background_tasks.run_task(try_publish_events(context, events))
+
+
+async def try_publish_events(context: AppContext, events: list[UserEvent]) -> None:
     try:
         await publish_user_events(context, events)
     except RedisError:
-        logger.warning("proxy_bid_change_not_published", vehicle_id=str(lot.id))
+        logger.warning("proxy_bid_change_not_published", event_count=len(events))

@@ -11,6 +11,7 @@ from lotlane.bidding.schemas import (
     BidRejection,
     BidRequest,
     BidResponse,
+    LotClock,
     ProxyBidCancellation,
     ProxyBidRequest,
     ProxyBidResponse,
@@ -55,3 +56,9 @@ async def cancel_proxy_bid(
 @router.get("/bids/{bid_id}")
 async def get_bid(context: Context, buyer: CurrentBuyer, bid_id: UUID) -> BidRecord:
     return await service.get_bid(context, buyer, bid_id)
+
+
+@router.get("/vehicles/{vehicle_id}/clock")
+async def read_lot_clock(context: Context, _: CurrentBuyer, vehicle_id: UUID) -> LotClock:
+    """The database clock after any write to the lot has finished. A bid that expired before it is final."""
+    return LotClock(server_time=await service.read_lot_clock(context, vehicle_id))

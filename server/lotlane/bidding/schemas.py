@@ -52,3 +52,7 @@ class ProxyBidResponse(Schema):
 class BidRejection(ErrorResponse):
     minimum_bid_eur: int
     vehicle: LotState
+
+
+class LotClock(Schema):
+    server_time: datetime

@@ -1,12 +1,14 @@
+from datetime import datetime
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import insert, select
+from sqlalchemy import func, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlane.accounts.authentication import Buyer
 from lotlane.auctions.lots import Lot, build_lot_state
+from lotlane.auctions.models import Vehicle
 from lotlane.bidding.errors import BidRejectedError
 from lotlane.bidding.models import Bid, BidState
 from lotlane.bidding.proxy_rules import decide_manual_bid
@@ -89,3 +91,13 @@ async def get_bid(context: AppContext, buyer: Buyer, bid_id: UUID) -> BidRecord:
     if row is None:
         raise NotFoundError("Bid", bid_id)
     return BidRecord.model_validate(row)
+
+
+async def read_lot_clock(context: AppContext, vehicle_id: UUID) -> datetime:
+    """Wait for the lot's row lock, because a bid whose commit is stalled is accepted but not yet visible."""
+    statement = select(func.statement_timestamp()).where(Vehicle.id == vehicle_id).with_for_update(read=True)
+    async with context.database.connect() as connection:
+        now: datetime | None = await connection.scalar(statement)
+    if now is None:
+        raise NotFoundError("Vehicle", vehicle_id)
+    return now

@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { SkeletonBlock } from './Skeleton';
+
+// On a shorter screen the illustration would push the actions out of view.
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface Props {
   icon: LucideIcon;
@@ -20,9 +23,10 @@ interface Props {
 
 export function EmptyListView({ icon, tone = 'accent', title, message, children }: Props) {
   const { foreground, background } = tones[tone];
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <Column gap="md" style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
+      <View aria-hidden style={isIllustrated ? styles.illustration : styles.hidden}>
         <View style={[cardStyles.surface, styles.rearCard]} />
         <Row gap="lg" style={[cardStyles.surface, cardStyles.photoPadding]}>
           <View style={styles.photo}>
@@ -53,6 +57,7 @@ export function EmptyListView({ icon, tone = 'accent', title, message, children 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  hidden: { display: 'none' },
   illustration: { alignSelf: 'center', width: 236, marginVertical: spacing.xxl },
   rearCard: {
     position: 'absolute',

@@ -14,7 +14,7 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => v
     <EmptyListView
       icon={code === 'unreachable' ? WifiOff : CircleAlert}
       tone="warning"
-      title={t('common.loadFailed')}
+      title={t(code === 'not_found' ? 'common.notFound' : 'common.loadFailed')}
       message={getErrorMessage(error)}
     >
       {code !== 'not_found' && (

@@ -15,7 +15,7 @@ export function TextLink({ label, icon, style, ...props }: Props) {
   const color = props.disabled ? 'textTertiary' : 'accent';
   return (
     <Touchable style={[styles.link, style]} {...props}>
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} align="center">
         {label}
       </AppText>
       {icon && <Icon icon={icon} size={16} color={color} />}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -5,8 +6,17 @@ import type { TabsProps } from './SegmentedControl';
 import { Touchable } from './Touchable';
 
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>());
+  useEffect(() => {
+    // Leaves part of the preceding tab in view.
+    const x = Math.max(0, (offsetsByValue.current.get(value) ?? 0) - sizes.touchTarget);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }, [value]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -20,6 +30,7 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
             key={option.value}
             role="tab"
             aria-selected={isSelected}
+            onLayout={event => offsetsByValue.current.set(option.value, event.nativeEvent.layout.x)}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
