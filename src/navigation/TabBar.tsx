@@ -49,7 +49,13 @@ export function TabBar({ names, selectedIndex, onSelect }: Props) {
               style={styles.tab}
             >
               {name === 'Search' ? <SearchButton /> : <Icon icon={TAB_ICONS[name]} size={22} color={color} />}
-              <AppText variant="captionSmall" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              <AppText
+                variant="captionSmall"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {label}
               </AppText>
               {name === 'Activity' && <CountBadge count={outbidCount} style={styles.badge} />}

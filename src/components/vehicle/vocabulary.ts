@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import snakeCase from 'lodash-es/snakeCase';
-import type vehicleStrings from '../../i18n/en/vehicle.json';
+import type en from '../../i18n/en.json';
 import type { DamageItemOutput } from '../../services/api/schema';
 
-type Vocabularies = typeof vehicleStrings.vocabulary;
+type Vocabularies = typeof en.vehicle.vocabulary;
 export type DamageArea = keyof Vocabularies['area'];
 
 /** Ignores case, separators and word order: `Left rear door` equals `rear_left_door`. */

@@ -39,7 +39,9 @@ export const biddingApi = api.injectEndpoints({
     // These three reads are mutations, so that neither the cache nor an earlier request answers them.
     checkBid: build.mutation<BidRecord, string>({ query: bidId => ({ url: `/bids/${bidId}` }) }),
     checkLot: build.mutation<LotState, string>({ query: vehicleId => ({ url: `/vehicles/${vehicleId}` }) }),
-    checkLotClock: build.mutation<LotClock, string>({ query: vehicleId => ({ url: `/vehicles/${vehicleId}/clock` }) }),
+    checkLotClock: build.mutation<LotClock, string>({
+      query: vehicleId => ({ url: `/vehicles/${vehicleId}/clock` }),
+    }),
 
     listBids: build.infiniteQuery<
       Page<BidActivityItem>,

@@ -11,7 +11,7 @@ import {
   sendLotUpdate,
 } from '../../../../dev/testing/bidding';
 import { advanceTime } from '../../../../dev/testing/renderApp';
-import errors from '../../../i18n/en/errors.json';
+import en from '../../../i18n/en.json';
 
 const BIDS_PATH = '/vehicles/{vehicle_id}/bids';
 const BIDS_URL = '/vehicles/vehicle-1/bids';
@@ -114,7 +114,7 @@ test.each([
     throw new FakeApiError(409, code);
   });
   await confirmSuggestedBid();
-  expect(screen.getByText(errors[code])).toBeVisible();
+  expect(screen.getByText(en.errors[code])).toBeVisible();
 });
 
 test('returns to the confirmation after a 401 and a sign-in, without resubmitting', async () => {
