@@ -28,7 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
   webServer: {
     command: 'npm run dev -- --reset --no-phone --no-rivals',
