@@ -2,6 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { environment, PROJECT_DIRECTORY } from './environment.mjs';
@@ -61,6 +62,15 @@ console.log(`
   Test logins      dev/accounts.json
 `);
 
-concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }).result.catch(() => {
+// Each process gets Ctrl-C from the terminal and again from concurrently, and logs the second one as an error.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
+
+concurrently(commands, {
+  killOthersOn: ['failure', 'success'],
+  prefixColors: 'auto',
+  outputStream,
+}).result.catch(() => {
   process.exitCode = 1;
 });

@@ -1,11 +1,13 @@
 """The connection pool and the base class of all tables."""
 
-from contextlib import AbstractAsyncContextManager
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, exc, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -69,11 +71,29 @@ class Database:
             },
         )
         self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        self._free_connections = asyncio.Semaphore(pool_size)
 
-    def connect(self) -> AsyncConnection:
-        """Return a connection on which every statement commits by itself."""
-        return self.engine.connect()
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection on which every statement commits by itself."""
+        async with self._reserve_connection(), self.engine.connect() as connection:
+            yield connection
 
-    def begin(self) -> AbstractAsyncContextManager[AsyncConnection]:
-        """Return a connection whose transaction commits at the end of the `async with` block."""
-        return self._transactional_engine.begin()
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection whose transaction commits at the end of the `async with` block."""
+        async with self._reserve_connection(), self._transactional_engine.begin() as connection:
+            yield connection
+
+    @asynccontextmanager
+    async def _reserve_connection(self) -> AsyncIterator[None]:
+        """Serve callers in arrival order. The pool alone lets new callers starve a waiting one."""
+        try:
+            async with asyncio.timeout(CONNECTION_TIMEOUT_SEC):
+                await self._free_connections.acquire()
+        except TimeoutError:
+            raise exc.TimeoutError(f"No connection was free within {CONNECTION_TIMEOUT_SEC} s") from None
+        try:
+            yield
+        finally:
+            self._free_connections.release()
