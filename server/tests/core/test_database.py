@@ -1,20 +1,31 @@
 import asyncio
+from contextlib import AsyncExitStack
+
+from sqlalchemy import select
 
 from lotlane.core.database import Database
 
+POOL_SIZE = 10
 
-async def test_waiting_request_gets_a_connection_before_a_later_one(settings):
-    database = Database(settings.database_url, pool_size=1, statement_timeout_sec=5)
-    served_names = []
 
-    async def use_connection(name):
-        async with database.connect():
-            served_names.append(name)
+async def open_all_connections(database):
+    async with AsyncExitStack() as stack:
+        for _ in range(POOL_SIZE):
+            await stack.enter_async_context(database.connect())
 
-    async with database.connect():
-        waiting_request = asyncio.create_task(use_connection("waiting"))
-        await asyncio.sleep(0.05)
-    await use_connection("later")
-    await waiting_request
+
+async def test_busy_pool_serves_callers_in_arrival_order(settings):
+    database = Database(settings.database_url, POOL_SIZE, statement_timeout_sec=5)
+    await open_all_connections(database)
+    arrived_callers, served_callers = [], []
+
+    async def send_queries(caller):
+        for _ in range(50):
+            arrived_callers.append(caller)
+            async with database.connect() as connection:
+                served_callers.append(caller)
+                await connection.execute(select(1))
+
+    await asyncio.gather(*(send_queries(caller) for caller in range(32)))
     await database.engine.dispose()
-    assert served_names == ["waiting", "later"]
+    assert served_callers == arrived_callers
