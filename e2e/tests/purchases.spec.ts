@@ -12,6 +12,18 @@ async function fillClaimForm(page) {
   await expect(findText(page, '2 / 10')).toBeVisible();
 }
 
+/** Runs in the page. Saving is asynchronous, and a reload aborts a write that has not committed. */
+function readStoredDrafts(): Promise<string> {
+  return new Promise(resolve => {
+    const openRequest = indexedDB.open('claim-drafts');
+    openRequest.onsuccess = () => {
+      const [storeName] = openRequest.result.objectStoreNames;
+      const readRequest = openRequest.result.transaction(storeName).objectStore(storeName).getAll();
+      readRequest.onsuccess = () => resolve(JSON.stringify(readRequest.result));
+    };
+  });
+}
+
 test('acceptance check 11: 8 days after delivery, a claim is unavailable with its reason', async ({
   page,
 }) => {
@@ -68,6 +80,7 @@ test('a draft survives a restart of the app', async ({ page }) => {
   const path = `/purchases/${await createDeliveredPurchase(buyer, 1)}`;
   await signIn(page, buyer, path);
   await fillClaimForm(page);
+  await expect.poll(() => page.evaluate(readStoredDrafts)).toContain('estate-blue-rear');
   await page.goto(path);
   await page.getByRole('button', { name: 'Continue your claim' }).click();
   await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(DESCRIPTION);

@@ -1,4 +1,5 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+import mapValues from 'lodash-es/mapValues';
 import { Image } from 'react-native';
 import * as s from 'superstruct';
 import { CLAIM_CATEGORIES } from '../constants/claims';
@@ -52,8 +53,14 @@ export async function loadClaimDrafts(userId: string): Promise<DraftsByPurchaseI
   }
 }
 
+/** `JSON.stringify` leaves out the inherited properties that a `LocalPhoto` may have. */
+function copyPhoto({ uri, name, type }: LocalPhoto): LocalPhoto {
+  return { uri, name, type };
+}
+
 export function saveClaimDrafts(userId: string, drafts: DraftsByPurchaseId): Promise<void> {
-  return openStorage().setItem(userId, JSON.stringify(drafts)).catch(ignoreStorageError);
+  const storedDrafts = mapValues(drafts, draft => draft && { ...draft, photos: draft.photos.map(copyPhoto) });
+  return openStorage().setItem(userId, JSON.stringify(storedDrafts)).catch(ignoreStorageError);
 }
 
 export function clearClaimDrafts(): Promise<void> {
