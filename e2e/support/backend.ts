@@ -107,11 +107,13 @@ export async function createPurchase(buyer: Credentials, overrides: object = {})
   // Hashing a password is slow, so sign-in precedes the few seconds in which the lot is open.
   const { accessToken } = await sendRequest('', 'POST', '/auth/sign-in', buyer);
   const auctionId = await createAuction({ extensionSec: 0 });
-  const vehicleId = await createLot({ lotEndsAt: formatTimeFromNow(4), ...overrides }, auctionId);
-  await sendRequest(accessToken, 'POST', `/vehicles/${vehicleId}/bids`, {
-    id: randomUUID(),
-    amountEur: 8000,
-  });
+  let vehicleId = '';
+  // On a slow machine the lot can end before the bid arrives. The next attempt uses a new lot.
+  await expect(async () => {
+    vehicleId = await createLot({ lotEndsAt: formatTimeFromNow(3), ...overrides }, auctionId);
+    const bid = { id: randomUUID(), amountEur: 8000 };
+    await sendRequest(accessToken, 'POST', `/vehicles/${vehicleId}/bids`, bid);
+  }).toPass();
   await expect
     .poll(() => sendRequest(accessToken, 'GET', `/vehicles/${vehicleId}`))
     .toMatchObject({ status: 'sold' });

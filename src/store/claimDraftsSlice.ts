@@ -1,13 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { purchasesApi } from '../services/api/purchasesApi';
-import type { ClaimResponse } from '../services/api/schema';
 import type { ClaimDraft, DraftsByPurchaseId } from '../services/claimDraftStorage';
-
-function removeSubmittedDraft(drafts: DraftsByPurchaseId, claim: ClaimResponse): void {
-  if (drafts[claim.purchaseId]?.id === claim.id) {
-    delete drafts[claim.purchaseId];
-  }
-}
 
 export const claimDraftsSlice = createSlice({
   name: 'claimDrafts',
@@ -21,20 +13,14 @@ export const claimDraftsSlice = createSlice({
       ...payload,
       ...drafts,
     }),
+    claimDraftSubmitted(drafts, { payload: purchaseId }: PayloadAction<string>) {
+      delete drafts[purchaseId];
+    },
   },
-  extraReducers: builder =>
-    builder
-      .addMatcher(purchasesApi.endpoints.submitClaim.matchFulfilled, (drafts, { payload }) =>
-        removeSubmittedDraft(drafts, payload),
-      )
-      // The list also reveals a claim that was stored although its response was lost.
-      .addMatcher(purchasesApi.endpoints.listClaims.matchFulfilled, (drafts, { payload }) =>
-        payload.items.forEach(claim => removeSubmittedDraft(drafts, claim)),
-      ),
   selectors: {
     selectClaimDraft: (drafts, purchaseId: string) => drafts[purchaseId],
   },
 });
 
-export const { claimDraftChanged, claimDraftsRestored } = claimDraftsSlice.actions;
+export const { claimDraftChanged, claimDraftsRestored, claimDraftSubmitted } = claimDraftsSlice.actions;
 export const { selectClaimDraft } = claimDraftsSlice.selectors;

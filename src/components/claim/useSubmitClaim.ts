@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/labels';
 import { getApiError } from '../../services/api/errors';
 import { purchasesApi, type ClaimSubmission } from '../../services/api/purchasesApi';
-import type { ClaimResponse } from '../../services/api/schema';
-import { useAppDispatch } from '../../store/hooks';
+import { selectClaimDraft } from '../../store/claimDraftsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 
 type ClaimContent = Omit<ClaimSubmission, 'purchaseId' | 'onProgress'>;
@@ -16,15 +16,6 @@ export interface ClaimFailure {
   photoIndex?: number;
 }
 
-/** False if an earlier attempt was stored, and the user edited the draft before the retry. */
-function hasSameContent(claim: ClaimResponse, content: ClaimContent): boolean {
-  return (
-    claim.category === content.category &&
-    claim.description === content.description &&
-    claim.photoUrls.length === content.photos.length
-  );
-}
-
 export function useSubmitClaim(purchaseId: string) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -32,6 +23,16 @@ export function useSubmitClaim(purchaseId: string) {
   const [sendClaim, { error, isLoading, reset }] = purchasesApi.useSubmitClaimMutation();
   const [progress, setProgress] = useState(0);
   const requestRef = useRef<ReturnType<typeof sendClaim>>(null);
+  const hasDraft = useAppSelector(state => !!selectClaimDraft(state, purchaseId));
+  const hadDraft = useRef(hasDraft);
+
+  // The draft is removed once the server is known to have the claim, with or without the upload's response.
+  useEffect(() => {
+    if (hadDraft.current && !hasDraft && navigation.isFocused()) {
+      navigation.goBack();
+    }
+    hadDraft.current = hasDraft;
+  }, [hasDraft, navigation]);
 
   function describeFailure(cause: unknown): ClaimFailure {
     const { code, body } = getApiError(cause);
@@ -49,14 +50,7 @@ export function useSubmitClaim(purchaseId: string) {
     requestRef.current = sendClaim({ ...content, purchaseId, onProgress: setProgress });
     const result = await requestRef.current;
     // The upload goes on after the user leaves the form.
-    const isFormShown = navigation.isFocused();
-    if (result.data) {
-      const message = t(hasSameContent(result.data, content) ? 'claims.sentText' : 'claims.sentEarlierText');
-      dispatch(toastShown({ tone: 'success', title: t('claims.sentTitle'), message }));
-      if (isFormShown) {
-        navigation.goBack();
-      }
-    } else if (!isFormShown) {
+    if (result.error && !navigation.isFocused()) {
       const { message } = describeFailure(result.error);
       dispatch(toastShown({ tone: 'danger', title: t('claims.failedTitle'), message }));
     }

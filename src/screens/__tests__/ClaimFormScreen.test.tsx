@@ -143,6 +143,35 @@ test('retries a failed upload with the same id and photos', async () => {
   expect(secondForm.getAll('photos')).toHaveLength(2);
 });
 
+describe('when the claim is stored but its response is lost', () => {
+  function listSentClaim(api) {
+    const buildSentClaim = form => buildClaim({ id: form.getAll('id')[0] });
+    api.on('get', CLAIMS_PATH, () => ({ items: getSentForms(api).map(buildSentClaim), nextCursor: null }));
+  }
+
+  test('the form closes without a second upload', async () => {
+    const { api } = await openForm(rejectWith(new Error('lost response')));
+    listSentClaim(api);
+    await fillForm();
+    await pressButton('Submit claim');
+    expect(screen.getByText('Claim submitted')).toBeVisible();
+    expect(screen.queryByLabelText('Description')).toBeNull();
+    expect(getSentForms(api)).toHaveLength(1);
+  });
+
+  test('the form closes once the connection returns', async () => {
+    const { api } = await openForm();
+    listSentClaim(api);
+    await fillForm();
+    api.mode = 'down';
+    await pressButton('Submit claim');
+    expect(getDescription()).toHaveDisplayValue(DESCRIPTION);
+    api.mode = 'normal';
+    await advanceTime(10_000);
+    expect(screen.queryByLabelText('Description')).toBeNull();
+  });
+});
+
 test('says when a retry returned an earlier version', async () => {
   await openForm();
   await fillForm('A description that was edited after the first attempt.');

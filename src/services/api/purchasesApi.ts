@@ -1,6 +1,7 @@
 import { UPLOAD_TIMEOUT_MS } from '../../constants/claims';
 import type { LocalPhoto } from '../photoPicker/types';
 import { api, cursorPaging, type Cursor, type Page } from './api';
+import { isServerDown } from './errors';
 import type { ClaimCategory, ClaimResponse, PurchaseResponse, PurchaseSummary } from './schema';
 
 const MAX_PAGE_SIZE = 100;
@@ -51,7 +52,9 @@ export const purchasesApi = api.injectEndpoints({
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => submission.onProgress(progress),
       }),
-      invalidatesTags: (_, error) => (!error || error.code === 'claim_not_allowed' ? ['Purchases'] : []),
+      // Without a response the claim may still be stored, which the refetched list of claims reveals.
+      invalidatesTags: (_, error) =>
+        !error || error.code === 'claim_not_allowed' || isServerDown(error.code) ? ['Purchases'] : [],
     }),
   }),
 });
