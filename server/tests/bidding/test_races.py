@@ -9,10 +9,10 @@ from uuid import uuid4
 import pytest
 from httpx2 import AsyncClient, Limits
 
+from dev.api_processes import run_api_processes
 from lotlane.bidding.closing import close_expired_lots
 from tests.support.bidding import find_violations, load_accepted_bids
 from tests.support.factory import build_vehicle_body, format_time_from_now
-from tests.support.processes import run_api_processes
 
 BIDDER_COUNT = 200
 ROUND_COUNT = 3

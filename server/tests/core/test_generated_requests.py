@@ -6,8 +6,9 @@ import schemathesis
 from hypothesis import HealthCheck, Phase, given
 from schemathesis import GenerationMode
 
+from dev.api_processes import run_api_processes
 from tests.support.operations import OPENAPI_DOCUMENT, OPERATIONS, assert_no_server_error, build_valid_request
-from tests.support.processes import WAIT_TIMEOUT_SEC, run_api_processes
+from tests.support.polling import WAIT_TIMEOUT_SEC
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
 GENERATION_SETTINGS = hypothesis.settings(

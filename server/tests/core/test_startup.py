@@ -2,14 +2,10 @@ import subprocess
 
 import pytest
 
+from dev.api_processes import API_COMMAND, build_environment, find_free_port
 from dev.settings import SERVER_DIRECTORY, load_development_settings
-from tests.support.processes import (
-    API_COMMAND,
-    WAIT_TIMEOUT_SEC,
-    WORKER_COMMAND,
-    build_environment,
-    find_free_port,
-)
+from tests.support.polling import WAIT_TIMEOUT_SEC
+from tests.support.worker_processes import WORKER_COMMAND
 
 
 def read_exit_message(command, environment):

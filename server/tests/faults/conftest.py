@@ -1,12 +1,13 @@
 import pytest
 from httpx2 import AsyncClient
 
+from dev.api_processes import HOST, find_free_port
 from dev.databases import prepare_database
 from dev.settings import load_development_settings
 from tests.faults.deployment import Deployment
 from tests.faults.traffic import START_PRICE_EUR, BidTraffic
 from tests.support.factory import build_vehicle_body
-from tests.support.processes import HOST, WAIT_TIMEOUT_SEC, find_free_port
+from tests.support.polling import WAIT_TIMEOUT_SEC
 from tests.support.servers import PostgresServer, RedisServer
 
 LOT_COUNT = 5

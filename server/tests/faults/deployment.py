@@ -4,9 +4,11 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import text
 
+from dev.api_processes import start_api_process, wait_until_healthy
 from lotlane.main import create_app
 from tests.support.factory import Factory
-from tests.support.processes import start_api_process, start_worker_process, wait_until, wait_until_healthy
+from tests.support.polling import wait_until
+from tests.support.worker_processes import start_worker_process
 
 
 class Deployment:

@@ -8,8 +8,8 @@ from uuid import uuid4
 import pytest
 from aiosmtpd.controller import Controller
 
+from dev.api_processes import HOST
 from tests.support.factory import build_auction_body, build_vehicle_body, format_time_from_now
-from tests.support.processes import HOST
 from tests.support.purchases import DESCRIPTION, encode_photo, set_status
 
 PASSWORD = "correct horse battery"

@@ -8,7 +8,7 @@ from uuid import uuid4
 from httpx2 import TransportError
 
 from tests.support.bidding import find_violations
-from tests.support.processes import wait_until
+from tests.support.polling import wait_until
 
 START_PRICE_EUR = 1_000_000
 REQUEST_INTERVAL_SEC = 0.05

@@ -7,7 +7,7 @@ import subprocess
 import tempfile
 from pathlib import Path
 
-from tests.support.processes import HOST, find_free_port
+from dev.api_processes import HOST, find_free_port
 
 
 def find_postgres_program(name):
