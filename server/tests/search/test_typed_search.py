@@ -87,3 +87,20 @@ async def test_suggestions_complete_makes_and_models(buyer, query, expected):
     items = (await buyer.get_json("/vehicles/suggestions", query=query))["items"]
 
     assert [(item["make"], item["model"], item["count"]) for item in items] == expected
+
+
+@pytest.mark.usefixtures("names_by_id")
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("volkswagon golf", [("Volkswagen", "Golf")]),
+        ("vw pasat", [("Volkswagen", "Passat")]),
+        ("peugot 207", [("Peugeot", "207")]),
+        ("peugeot 307", []),
+        ("lamborghini", []),
+    ],
+)
+async def test_suggestions_correct_misspelled_names(buyer, query, expected):
+    items = (await buyer.get_json("/vehicles/suggestions", query=query))["items"]
+
+    assert [(item["make"], item["model"]) for item in items] == expected
