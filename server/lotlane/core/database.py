@@ -49,6 +49,8 @@ class Database:
         session_settings = {
             "timezone": "UTC",
             "jit": "off",
+            # With the leader, one process for each of the four scans of a search summary.
+            "max_parallel_workers_per_gather": 3,
             "statement_timeout": f"{statement_timeout_sec}s",
             "tcp_keepalives_idle": CONNECTION_TIMEOUT_SEC,
             "tcp_keepalives_interval": CONNECTION_TIMEOUT_SEC,

@@ -6,7 +6,7 @@ from lotlane.accounts.authentication import CurrentBuyer
 from lotlane.core.context import Context
 from lotlane.core.pagination import Page
 from lotlane.core.schemas import OptionalText
-from lotlane.search import service, suggestions, summary
+from lotlane.search import service, suggestions, summary_cache
 from lotlane.search.schemas import SearchCriteria, SearchSummary, Suggestions, VehicleListQuery
 from lotlane.vehicles.cards import VehicleCard
 
@@ -24,7 +24,7 @@ async def list_vehicles(
 async def get_search_summary(
     context: Context, _: CurrentBuyer, criteria: Annotated[SearchCriteria, Query()]
 ) -> SearchSummary:
-    return await summary.summarize_search(context, criteria)
+    return await summary_cache.get_summary(context, criteria)
 
 
 @router.get("/vehicles/suggestions")
