@@ -1,5 +1,6 @@
 """The API application: `uvicorn --factory lotlane.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,6 +15,7 @@ from lotlane.bidding.router import router as bidding_router
 from lotlane.bookings.router import router as bookings_router
 from lotlane.claims.router import router as claims_router
 from lotlane.core.body_limit import BodyLimitMiddleware
+from lotlane.core.cache_control import NoStoreMiddleware
 from lotlane.core.context import create_context
 from lotlane.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from lotlane.core.health import router as health_router
@@ -41,6 +43,8 @@ from lotlane.transport.router import router as transport_router
 from lotlane.vehicles.router import router as vehicles_router
 
 API_STATEMENT_TIMEOUT_SEC = 5
+# Above the objects of all requests in flight, so that few of them are alive during a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 # Routes match in order: bidding is the busiest, and `/vehicles/summary` precedes `/vehicles/{id}`.
 ROUTERS = [
@@ -73,8 +77,16 @@ ROUTERS = [
 ]
 
 
+def configure_garbage_collector() -> None:
+    """A full collection of the imported modules and the postcode data stalls every request for 100 ms."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 @asynccontextmanager
-async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    configure_garbage_collector()
     yield
     await app.state.context.close()
 
@@ -95,12 +107,13 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app = FastAPI(
         title="Lotlane API",
         version="1.0.0",
-        lifespan=close_context_on_shutdown,
+        lifespan=manage_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = create_context(settings, mailer, API_STATEMENT_TIMEOUT_SEC)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
