@@ -30,7 +30,11 @@ BROKER_TIMEOUT_SEC = 5
 
 
 async def run_exclusive_job(context: AppContext, job: Job) -> None:
-    """Skip the run if another process, of any worker, is running `job`."""
+    """Skip the run if another process, of any worker, is running `job`.
+
+    This only keeps processes free. The lock ends with its own connection, so a job that must never overlap
+    itself also locks in the transaction of its writes.
+    """
     lock_key = func.hashtext(f"job:{job.run.__name__}")
     async with context.database.begin() as connection:
         if await connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
