@@ -10,10 +10,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-const EXPECTED_WARNINGS = [
-  /InteractionManager has been deprecated/,
-  /Some of the callbacks in the gesture are worklets/,
-];
+// From react-native-modal.
+const EXPECTED_WARNINGS = [/InteractionManager has been deprecated/];
 let unexpectedMessages = [];
 
 beforeEach(() => {
