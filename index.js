@@ -1,6 +1,6 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { createApp } from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/createNativeServices';
 
@@ -10,4 +10,6 @@ const services = createNativeServices({
   websiteUrl: process.env.LOTLANE_WEBSITE_URL,
 });
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+const App = createApp(services);
+
+AppRegistry.registerComponent(appName, () => App);

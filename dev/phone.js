@@ -1,7 +1,7 @@
 // The entry of debug builds on a simulator, an emulator or a phone.
 import 'react-native-get-random-values';
 import { AppRegistry, NativeModules } from 'react-native';
-import { App } from '../App';
+import { createApp } from '../App';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/createNativeServices';
 
@@ -12,4 +12,6 @@ const services = createNativeServices({
   websiteUrl: process.env.LOTLANE_WEBSITE_URL ?? 'https://example.com',
 });
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+const App = createApp(services);
+
+AppRegistry.registerComponent(appName, () => App);

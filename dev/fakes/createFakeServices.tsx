@@ -7,6 +7,7 @@ import { FakeCameraService } from './FakeCameraService';
 import { FakeDeviceInfo } from './FakeDeviceInfo';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePushService } from './FakePushService';
+import { FakeScreenReader } from './FakeScreenReader';
 import { FakeSocketFactory } from './FakeSocketFactory';
 
 function FakeImage({ uri, headers, resizeMode, onError }: ImageProps) {
@@ -38,6 +39,7 @@ export function createFakeServices(connection: Pick<Services, 'apiUrl' | 'httpAd
     deviceInfo: new FakeDeviceInfo(),
     photoPicker: new FakePhotoPicker(),
     push: new FakePushService(),
+    screenReader: new FakeScreenReader(),
     sockets: new FakeSocketFactory(),
     tokenStorage: createFakeTokenStorage(),
   } satisfies Services;

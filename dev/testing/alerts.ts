@@ -27,7 +27,7 @@ export function createInboxApi(alerts: AlertResponse[] = []): FakeApi {
 export async function sendAlertEvent(
   { push, sockets }: FakeServices,
   alert: AlertResponse,
-  deviceTokens = [push.registeredToken],
+  deviceTokens = [push.registeredToken ?? ''],
 ): Promise<void> {
   act(() =>
     sockets.sendMessage({ type: 'event', event: { type: 'alert', payload: { alert, deviceTokens } } }),

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import type { LotState } from '../../src/services/api/schema';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { buildVehicle } from '../fakes/records';
@@ -9,9 +8,12 @@ const SHEET_ANIMATION_MS = 400;
 
 /** Opens the screen of `vehicle` with a screen reader, so that a button confirms in place of the slider. */
 export function renderVehicle(vehicle = buildVehicle(), api = createFakeApi()) {
-  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
   api.on('get', '/vehicles/{vehicle_id}', () => vehicle);
-  return renderApp({ api, path: `vehicles/${vehicle.id}` });
+  return renderApp({
+    api,
+    path: `vehicles/${vehicle.id}`,
+    configureServices: ({ screenReader }) => screenReader.setEnabled(true),
+  });
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

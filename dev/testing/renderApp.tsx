@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { App } from '../../App';
+import { createApp } from '../../App';
 import type { UserResponse } from '../../src/services/api/schema';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { FakeApi } from '../fakes/FakeApi';
@@ -39,8 +39,9 @@ export async function renderApp({
     await services.tokenStorage.save(JSON.stringify({ accessToken: 'token', user }));
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `lotlane://${path}` : null);
-  render(<App services={services} />);
+  const App = createApp(services);
+  render(<App />);
   await advanceTime(100);
   await advanceTime(100);
-  return { api, services };
+  return { api, services, App };
 }

@@ -1,14 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
 /** iOS's `inactive`, as under the notification centre, counts as the foreground. */
 export function useIsInForeground(): boolean {
-  const [isInForeground, setIsInForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      setIsInForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isInForeground;
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }

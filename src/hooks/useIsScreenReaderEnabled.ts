@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../services/ServicesContext';
 
 export function useIsScreenReaderEnabled(): boolean {
+  const { screenReader } = useServices();
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
-    return () => subscription.remove();
-  }, []);
+    screenReader.isEnabled().then(setIsEnabled);
+    return screenReader.onChange(setIsEnabled);
+  }, [screenReader]);
   return isEnabled;
 }

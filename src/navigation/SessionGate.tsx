@@ -24,8 +24,10 @@ export function SessionGate() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
   useEffect(() => {
-    dispatch(restoreSession());
-  }, [dispatch]);
+    if (!isRestored) {
+      dispatch(restoreSession());
+    }
+  }, [dispatch, isRestored]);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { createNativeCameraService } from './camera/nativeCameraService';
 import { createNativeDeviceInfo } from './deviceInfo/nativeDeviceInfo';
 import { createNativePhotoPicker } from './photoPicker/nativePhotoPicker';
 import { createNativePushService } from './push/nativePushService';
+import { nativeScreenReader } from './screenReader/nativeScreenReader';
 import { createNativeSocketFactory } from './sockets/nativeSocketFactory';
 import { nativeTokenStorage } from './tokenStorage/nativeTokenStorage';
 import type { Services } from './types';
@@ -15,6 +16,7 @@ export function createNativeServices(addresses: Pick<Services, 'apiUrl' | 'websi
     deviceInfo: createNativeDeviceInfo(),
     photoPicker: createNativePhotoPicker(),
     push: createNativePushService(),
+    screenReader: nativeScreenReader,
     sockets: createNativeSocketFactory(),
     tokenStorage: nativeTokenStorage,
   };

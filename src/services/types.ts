@@ -4,10 +4,11 @@ import type { CameraService } from './camera/types';
 import type { DeviceInfo } from './deviceInfo/types';
 import type { PhotoPicker } from './photoPicker/types';
 import type { PushService } from './push/types';
+import type { ScreenReader } from './screenReader/types';
 import type { SocketFactory } from './sockets/types';
 import type { TokenStorage } from './tokenStorage/types';
 
-/** Everything that depends on the device or the deployment. The entry point passes it to `App`. */
+/** Everything that depends on the device or the deployment. The entry point passes it to `createApp`. */
 export interface Services {
   apiUrl: string;
   /** The operator's website, where companies register. */
@@ -19,6 +20,7 @@ export interface Services {
   deviceInfo: DeviceInfo;
   photoPicker: PhotoPicker;
   push: PushService;
+  screenReader: ScreenReader;
   sockets: SocketFactory;
   tokenStorage: TokenStorage;
 }

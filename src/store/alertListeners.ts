@@ -1,14 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
 import { alertsApi, INBOX_TAG, REMINDERS_TAG } from '../services/api/alertsApi';
-import type { API_TAGS } from '../services/api/api';
+import type { ApiTag } from '../services/api/api';
 import { getApiError, isServerDown } from '../services/api/errors';
 import { favouritesApi } from '../services/api/favouritesApi';
 import { profileApi } from '../services/api/profileApi';
 import { savedSearchesApi } from '../services/api/savedSearchesApi';
 import type { AlertType } from '../services/api/schema';
 import { clearDeviceToken, loadDeviceToken } from '../services/push/deviceToken';
-import type { PushMessage } from '../services/push/types';
 import { getLotNotificationId } from '../utils/notifications';
 import { bannersDismissed, isOutbidAlertObsolete } from './alertsSlice';
 import {
@@ -23,11 +22,10 @@ import { userEventReceived } from './realtimeActions';
 import { selectIsSignedIn, userDataCleared } from './sessionSlice';
 import type { RootState, StartListening } from './store';
 
-const ALERT_EVENT_TYPE = 'alert';
 const REGISTRATION_RETRY_DELAY_MS = 5000;
 
 /** The cached data that an alert makes stale, besides the inbox. */
-const TAGS_BY_ALERT_TYPE: Partial<Record<AlertType, (typeof API_TAGS)[number][]>> = {
+const TAGS_BY_ALERT_TYPE: Partial<Record<AlertType, ApiTag[]>> = {
   lot_withdrawn: ['Bids'],
   won: ['Purchases'],
   purchase_updated: ['Purchases'],
@@ -89,10 +87,10 @@ function startMessageListeners(startListening: StartListening): void {
   startListening({
     actionCreator: userEventReceived,
     effect({ payload: event }, { dispatch, extra }) {
-      if (event.type !== ALERT_EVENT_TYPE) {
+      if (event.type !== 'alert') {
         return;
       }
-      const message = event.payload as PushMessage;
+      const message = event.payload;
       dispatch(alertsApi.util.invalidateTags([INBOX_TAG, ...(TAGS_BY_ALERT_TYPE[message.alert.type] ?? [])]));
       extra.services.push.receiveMessage(message);
     },

@@ -1,6 +1,6 @@
 import { api } from '../services/api/api';
 import { resumePendingBids } from './bidThunks';
-import { findLotStates, lotsReceived } from './lotsSlice';
+import { lotsReceived } from './lotsSlice';
 import { userEventReceived } from './realtimeActions';
 import type { RootState, StartListening } from './store';
 
@@ -37,7 +37,7 @@ export function startBidListeners(startListening: StartListening): void {
     actionCreator: userEventReceived,
     effect({ payload: event }, { dispatch }) {
       if (event.type === 'proxy_bid_changed') {
-        dispatch(lotsReceived(findLotStates(event.payload)));
+        dispatch(lotsReceived([event.payload]));
         dispatch(api.util.invalidateTags(['Bids']));
       }
     },

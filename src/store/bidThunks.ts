@@ -1,13 +1,18 @@
+import sortBy from 'lodash-es/sortBy';
 import { api } from '../services/api/api';
 import { biddingApi } from '../services/api/biddingApi';
-import { getApiError } from '../services/api/errors';
+import { convertToApiError, getApiError } from '../services/api/errors';
 import {
   loadPendingBids,
   removePendingBid,
   savePendingBid,
   type PendingBid,
 } from '../services/pendingBids/pendingBidStorage';
-import { getServerTimeMs } from '../services/realtime/serverClock';
+import {
+  getServerTimeMs,
+  isServerClockSynchronized,
+  synchronizeServerClock,
+} from '../services/realtime/serverClock';
 import { createId } from '../utils/createId';
 import { getVehicleName } from '../utils/vehicle';
 import { isBidPending, waitForOutcome } from './bidChecks';
@@ -34,25 +39,49 @@ const { submitBid, setProxyBid, cancelProxyBid } = biddingApi.endpoints;
 
 /** Sends the confirmed request once. Without a definite answer it asks for the outcome, and never resends. */
 export function submitConfirmedBid(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { httpClient }) => {
     const { bidFlow, session } = getState();
     const { vehicle, step } = bidFlow;
     if (!bidFlow.isOpen || !vehicle || !session.user || step.name !== 'confirmation') {
       return;
     }
-    const sentAtMs = getServerTimeMs();
+    const userId = session.user.id;
+    const confirmedAtMs = Date.now();
     const request: PendingBid = {
       id: createId(),
       kind: step.kind,
       amountEur: step.amountEur,
       vehicleId: vehicle.id,
       vehicleName: getVehicleName(vehicle),
-      sentAtMs,
-      expiresAt: new Date(sentAtMs + BID_LIFETIME_MS).toISOString(),
+      ...getRequestTimes(confirmedAtMs),
     };
     dispatch(bidRequestProgressed({ name: 'sending', request }));
 
-    const userId = session.user.id;
+    if (!isServerClockSynchronized()) {
+      try {
+        await synchronizeServerClock(httpClient);
+      } catch (error) {
+        const { code } = convertToApiError(error);
+        await dispatch(reportOutcome(userId, request, { name: 'rejected', code }));
+        return;
+      }
+    }
+    await dispatch(saveAndSendRequest(userId, { ...request, ...getRequestTimes(confirmedAtMs) }));
+  };
+}
+
+/** The lifetime starts at `confirmedAtMs`, a time on the phone's wall clock, which also runs during sleep. */
+function getRequestTimes(confirmedAtMs: number): Pick<PendingBid, 'sentAtMs' | 'expiresAt'> {
+  const sentAtMs = getServerTimeMs() - Math.max(0, Date.now() - confirmedAtMs);
+  return { sentAtMs, expiresAt: new Date(sentAtMs + BID_LIFETIME_MS).toISOString() };
+}
+
+function saveAndSendRequest(userId: string, request: PendingBid): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // After a sign-out, the request would carry the next user's token.
+    if (!isBidPending(getState(), request)) {
+      return;
+    }
     const outcome = await savePendingBid(userId, request).then(
       () => dispatch(sendRequest(request)),
       (): BidOutcome => ({ name: 'notSent' }),
@@ -68,7 +97,8 @@ export function submitConfirmedBid(): AppThunk<Promise<void>> {
 /** Checks the requests that had no outcome when the app last stopped or the user signed out. */
 export function resumePendingBids(userId: string): AppThunk<Promise<unknown>> {
   return async (dispatch, getState) => {
-    const requests = await loadPendingBids(userId);
+    // A lot has one check at a time, and the last one started replaces the others.
+    const requests = sortBy(await loadPendingBids(userId), 'sentAtMs');
     const isResumable = ({ vehicleId }: PendingBid) =>
       getState().session.user?.id === userId && !selectPendingStep(getState(), vehicleId);
     return Promise.all(requests.filter(isResumable).map(request => dispatch(checkRequest(userId, request))));

@@ -1,7 +1,7 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { convertToApiError } from '../services/api/errors';
 import { getBackoffDelayMs } from '../services/realtime/backoff';
-import { synchronizeServerClock } from '../services/realtime/serverClock';
+import { invalidateServerClock, synchronizeServerClock } from '../services/realtime/serverClock';
 import { connectionFailed, healthChecked } from './connectionSlice';
 import type { AppThunk, StopFunction } from './store';
 
@@ -50,12 +50,15 @@ export function startHealthChecks(): AppThunk<StopFunction> {
       }
     }
 
-    const removeListener = dispatch(addListener({ actionCreator: connectionFailed, effect: runCheck }));
+    const failureListener = { actionCreator: connectionFailed, effect: runCheck };
+    dispatch(addListener(failureListener));
     runCheck();
     return () => {
-      (removeListener as unknown as StopFunction)();
+      dispatch(removeListener(failureListener));
       controller.abort();
       clearTimeout(timerId);
+      // The phone may sleep before the checks start again.
+      invalidateServerClock();
     };
   };
 }

@@ -15,7 +15,7 @@ export const API_TAGS = [
   'Vehicles',
 ] as const;
 
-type ApiTag = (typeof API_TAGS)[number];
+export type ApiTag = (typeof API_TAGS)[number];
 
 /** Carries a part of the API's state from the offline cache. */
 export const queryRestored = createAction<object>('offlineCache/queryRestored');

@@ -1,11 +1,11 @@
 import type { ErrorCode, LotState } from '../api/schema';
+import type { PushMessage } from '../push/types';
 
 export const MAX_SUBSCRIPTION_COUNT = 200;
 
-export interface UserEvent {
-  type: string;
-  payload: unknown;
-}
+/** Listeners ignore the other types that a newer server can send. */
+export type UserEvent =
+  { type: 'alert'; payload: PushMessage } | { type: 'proxy_bid_changed'; payload: LotState };
 
 export type ClientMessage =
   { type: 'authenticate'; accessToken: string } | { type: 'subscribe'; lotIds: string[] } | { type: 'ping' };

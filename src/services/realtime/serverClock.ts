@@ -7,11 +7,21 @@ const MAX_PRECISE_ROUND_TRIP_MS = 1000;
 // Relative to the monotonic clock, so that changing the phone's time moves no countdown.
 // That clock can pause while the phone sleeps, so every resume measures the offset again.
 let serverClockOffsetMs = Date.now() - performance.now();
+let isOffsetMeasured = false;
 let timerId: ReturnType<typeof setInterval> | undefined;
 const listeners = new Set<() => void>();
 
 export function getServerTimeMs(): number {
   return performance.now() + serverClockOffsetMs;
+}
+
+/** While this is false, the server's time is a guess that can be wrong by any amount. */
+export function isServerClockSynchronized(): boolean {
+  return isOffsetMeasured;
+}
+
+export function invalidateServerClock(): void {
+  isOffsetMeasured = false;
 }
 
 /** Measures the offset. Resolves to false if the response was too slow for a precise measurement. */
@@ -34,6 +44,7 @@ export async function synchronizeServerClock(
   serverClockOffsetMs = isPrecise
     ? (minOffsetMs + maxOffsetMs) / 2
     : Math.min(Math.max(serverClockOffsetMs, minOffsetMs), maxOffsetMs);
+  isOffsetMeasured = true;
   return isPrecise;
 }
 

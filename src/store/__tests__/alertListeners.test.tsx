@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { buildAlert } from '../../../dev/fakes/alertRecords';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser, buildVehicle, formatTimeFromNow } from '../../../dev/fakes/records';
@@ -165,15 +164,17 @@ test('a saved search makes the app ask for permission', async () => {
 
 describe('an accepted bid', () => {
   async function renderOutbidLot(permission) {
-    // The confirmation is a button for a screen reader.
-    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
     const api = createReminderApi()
       .on('get', '/vehicles/{vehicle_id}', () => buildVehicle({ bidStatus: 'outbid' }))
       .on('post', '/vehicles/{vehicle_id}/bids', ({ body }) => ({
         bid: { ...body, state: 'leading' },
         vehicle: buildVehicle({ version: 3, bidStatus: 'leading', currentBidEur: 8100 }),
       }));
-    const configureServices = ({ push }) => (push.permission = permission);
+    function configureServices({ push, screenReader }) {
+      push.permission = permission;
+      // The confirmation is a button for a screen reader.
+      screenReader.setEnabled(true);
+    }
     const { services } = await renderApp({ path, api, configureServices });
     await sendAlertEvent(services, buildAlert('outbid'));
     await advanceTime(100);
@@ -184,8 +185,6 @@ describe('an accepted bid', () => {
     await pressButton('Bid again €8,100');
     await pressButton(/^Place binding bid/);
   }
-
-  afterEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
 
   test('is the first moment at which the app asks for permission', async () => {
     const push = await renderOutbidLot('undetermined');
