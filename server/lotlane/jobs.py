@@ -9,6 +9,7 @@ from redis import RedisError
 from sqlalchemy import exc, func, select
 
 from lotlane.alerts.tasks import JOBS as ALERT_JOBS
+from lotlane.auction_overview.tasks import JOBS as AUCTION_JOBS
 from lotlane.bidding.tasks import JOBS as BIDDING_JOBS
 from lotlane.bookings.tasks import JOBS as BOOKING_JOBS
 from lotlane.core.context import AppContext, create_context
@@ -22,7 +23,7 @@ from lotlane.saved_searches.tasks import JOBS as SAVED_SEARCH_JOBS
 logger = structlog.get_logger()
 
 # Each has at most one run at a time. A worker has one process more, which is therefore free to close lots.
-EXCLUSIVE_JOBS = [*ALERT_JOBS, *SAVED_SEARCH_JOBS, *MAIL_JOBS, *BOOKING_JOBS]
+EXCLUSIVE_JOBS = [*ALERT_JOBS, *SAVED_SEARCH_JOBS, *MAIL_JOBS, *BOOKING_JOBS, *AUCTION_JOBS]
 JOBS = [*BIDDING_JOBS, *EXCLUSIVE_JOBS]
 # A run that waited this many intervals in the queue is dropped, because a newer one follows it.
 EXPIRY_INTERVAL_COUNT = 5

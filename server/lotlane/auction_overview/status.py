@@ -1,18 +1,20 @@
-"""An auction's status as SQL. It is derived on every read, so no job or bid has to maintain it."""
+"""An auction's status as SQL. It is derived on every read, so it never waits for a job."""
 
 from datetime import timedelta
 
-from sqlalchemy import any_, case, func, select, true
+from sqlalchemy import case, func, select, true
 
 from lotlane.auction_overview.models import IS_OFFERED_IN_AUCTION
 from lotlane.auctions.models import Auction, AuctionStatus, Vehicle
-from lotlane.search.models import OpenLot
 
 CLOSED_AUCTION_VISIBILITY = timedelta(days=30)
 
+# Implied by `~HAS_CLOSED`. An index answers it, so that reads skip the past auctions.
+MAY_BE_OPEN = Auction.closed_at.is_(None)
+
 LAST_LOT = (
     select(Vehicle.lot_ends_at)
-    .where(IS_OFFERED_IN_AUCTION)
+    .where(MAY_BE_OPEN, IS_OFFERED_IN_AUCTION)
     .order_by(Vehicle.lot_ends_at.desc())
     .limit(1)
     .correlate(Auction)
@@ -21,21 +23,11 @@ LAST_LOT = (
 # The expressions below are valid in statements that extend this one.
 SELECT_FROM_AUCTIONS = select().select_from(Auction).outerjoin(LAST_LOT, true())
 
-CLOSES_AT = func.coalesce(LAST_LOT.c.lot_ends_at, Auction.ends_at)
+CLOSES_AT = func.coalesce(Auction.closed_at, LAST_LOT.c.lot_ends_at, Auction.ends_at)
 HAS_STARTED = Auction.starts_at <= func.now()
 HAS_CLOSED = func.now() >= CLOSES_AT
-IS_LISTED = func.now() - CLOSED_AUCTION_VISIBILITY <= CLOSES_AT
-
-# A loose index scan: one probe per auction with open lots, instead of one row per lot.
-_first_id = select(OpenLot.auction_id).order_by(OpenLot.auction_id).limit(1)
-_ids = select(_first_id.scalar_subquery().label("id")).cte("auction_ids", recursive=True, nesting=True)
-_ids = _ids.union_all(
-    select(_first_id.where(OpenLot.auction_id > _ids.c.id).scalar_subquery()).where(_ids.c.id.is_not(None))
-)
-# Implied by `~HAS_CLOSED`. Indexes answer it, which saves finding the last lot of every past auction.
-MAY_BE_OPEN = (Auction.ends_at > func.now()) | (
-    Auction.id == any_(func.array(select(_ids.c.id).scalar_subquery()))
-)
+LISTING_CUTOFF = func.now() - CLOSED_AUCTION_VISIBILITY
+IS_LISTED = (MAY_BE_OPEN & (CLOSES_AT >= LISTING_CUTOFF)) | (Auction.closed_at >= LISTING_CUTOFF)
 
 STATUS_CONDITIONS = {
     AuctionStatus.UPCOMING: ~HAS_STARTED,

@@ -57,6 +57,8 @@ class Auction(Base):
     vat_regime: Mapped[VatRegime]
     lot_count: Mapped[int] = mapped_column(server_default="0")
     published_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # A copy of the last lot's end, stored by a job once no lot is open. Any change by the operator clears it.
+    closed_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
 class Vehicle(Base):

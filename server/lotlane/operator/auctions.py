@@ -16,7 +16,8 @@ from lotlane.realtime.publishing import publish_lots
 
 
 async def lock_auction(connection: AsyncConnection, auction_id: UUID) -> Row[*tuple[Any, ...]]:
-    statement = select(Auction).where(Auction.id == auction_id).with_for_update(key_share=True)
+    """Also clears `closed_at`, because a change to the auction or its lots can move that time."""
+    statement = update(Auction).where(Auction.id == auction_id).values(closed_at=None).returning(Auction)
     auction = (await connection.execute(statement)).first()
     if auction is None:
         raise NotFoundError("Auction", auction_id)

@@ -11,6 +11,7 @@ from lotlane.auctions.models import LotStatus, Vehicle
 from lotlane.bidding.models import Bid, BidState
 from lotlane.core.context import AppContext
 from lotlane.core.errors import ApiError, ErrorCode, NotFoundError
+from lotlane.operator.auctions import lock_auction
 from lotlane.operator.schemas import StoredVehicle
 from lotlane.realtime.publishing import publish_lots
 
@@ -18,12 +19,12 @@ from lotlane.realtime.publishing import publish_lots
 async def withdraw_lot(context: AppContext, vehicle_id: UUID) -> StoredVehicle:
     is_target = Vehicle.id == vehicle_id
     async with context.database.begin() as connection:
-        locked_rows = await connection.execute(
-            select(Vehicle).where(is_target).with_for_update(key_share=True)
-        )
-        vehicle = locked_rows.first()
-        if vehicle is None:
+        auction_id = await connection.scalar(select(Vehicle.auction_id).where(is_target))
+        if auction_id is None:
             raise NotFoundError("Vehicle", vehicle_id)
+        await lock_auction(connection, auction_id)
+        lock_vehicle = select(Vehicle).where(is_target).with_for_update(key_share=True)
+        vehicle = (await connection.execute(lock_vehicle)).one()
         if vehicle.status == LotStatus.WITHDRAWN:
             return StoredVehicle.model_validate(vehicle)
 
