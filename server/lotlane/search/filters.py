@@ -84,10 +84,14 @@ def build_operands(criteria: SearchCriteria) -> Operands:
         "model": [normalize_text(model) for model in criteria.model],
         "body_type": [body_type.lower() for body_type in criteria.body_type],
     }
-    if text_query.first_year and text_query.last_year:
-        first_day, last_day = date(text_query.first_year, 1, 1), date(text_query.last_year, 12, 31)
+    if text_query.registration_period:
+        first_day, last_day = text_query.registration_period
         operands["registered_from"] = max(first_day, criteria.registered_from or date.min)
         operands["registered_to"] = min(last_day, criteria.registered_to or date.max)
+    mileage_limits_km = [
+        limit for limit in (criteria.mileage_max, text_query.max_mileage_km) if limit is not None
+    ]
+    operands["mileage_max"] = min(mileage_limits_km, default=None)
     return {name: operand for name, operand in operands.items() if operand not in (None, [])}
 
 

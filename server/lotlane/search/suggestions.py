@@ -24,7 +24,7 @@ def match_name(model_key: SQLColumnExpression[str], tsquery: ColumnElement[Any])
 
 async def count_lots_by_model(connection: AsyncConnection, text: str) -> Sequence[Row[*tuple[Any, ...]]]:
     text_query = parse_text_query(text)
-    if text_query.tsquery is None or text_query.first_year:
+    if text_query.tsquery is None or text_query.registration_period or text_query.max_mileage_km:
         return []
     tsquery = cast(text_query.tsquery, TSQUERY)
     statement = (

@@ -21,9 +21,13 @@ SYNONYMS_BY_TERM = {
     "cng": "erdgas gnv gnc aardgas metano",
     "manual": "schaltgetriebe schalter schaltung manuell manuelle bvm handgeschakeld manuale manualna",
     "automatic": (
-        "auto automatik automatikgetriebe automatique bva automaat automatico automatica automat automatyczna"
+        "auto automatik automatikgetriebe automatique bva automaat automatico automatica automat "
+        "automatyczna dsg dct edc cvt pdk tronic stronic tiptronic steptronic geartronic powershift"
     ),
-    "estate": "wagon kombi combi break stationwagen stationwagon station familiar ranchera familiare",
+    "estate": (
+        "wagon kombi combi break stationwagen stationwagon station familiar ranchera familiare "
+        "avant touring variant turnier sw"
+    ),
     "saloon": "sedan limousine limo berline berlina limuzyna",
     "hatchback": "hatch schragheck fliessheck kleinwagen compacte citadine compacto utilitario utilitaria",
     "suv": "gelandewagen terreinwagen todoterreno fuoristrada terenowy crossover",
@@ -38,6 +42,9 @@ SYNONYMS_BY_TERM = {
 TERM_BY_SYNONYM = {
     synonym: term for term, synonyms in SYNONYMS_BY_TERM.items() for synonym in synonyms.split()
 }
+
+# Beside this make, the word is the model and neither a year nor a synonym.
+MAKE_BY_AMBIGUOUS_MODEL = {"2008": "peugeot", "transporter": "volkswagen"}
 
 # Words that only accompany a meaningful one, as in "plug in hybrid" or "boîte automatique".
 STOP_WORDS = {"in", "de", "boite", "cambio", "skrzynia", "getriebe", "bj", "baujahr", "bouwjaar", "rocznik"}

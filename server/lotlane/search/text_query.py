@@ -1,4 +1,4 @@
-"""Translates typed text into a PostgreSQL `tsquery` and a range of registration years.
+"""Translates typed text into a PostgreSQL `tsquery`, a registration period and a highest mileage.
 
 The weights of `search_vector` are A (make), B (model), C (variant) and D (fuel, gearbox, body type).
 Only ASCII letters and digits of the text reach the `tsquery`, so no character of it acts as an operator.
@@ -7,11 +7,13 @@ Only ASCII letters and digits of the text reach the `tsquery`, so no character o
 import re
 from dataclasses import dataclass
 
+from anyascii import anyascii
+
 from lotlane.core.text import normalize_text
-from lotlane.search.synonyms import STOP_WORDS, TERM_BY_SYNONYM
+from lotlane.search.synonyms import MAKE_BY_AMBIGUOUS_MODEL, STOP_WORDS, TERM_BY_SYNONYM
+from lotlane.search.text_ranges import Period, extract_max_mileage_km, extract_period
 
 MAX_WORD_COUNT = 12
-YEAR_PATTERN = re.compile(r"19[5-9]\d|20[0-4]\d")
 SERIES_PATTERN = re.compile(r"\b(\d)er\b")
 # The Mercedes CLA is not an abbreviation of "Class".
 WHOLE_WORDS = {"cla"}
@@ -22,8 +24,8 @@ EMPTY_RESULT_QUERY = "'-'"
 @dataclass(frozen=True)
 class TextQuery:
     tsquery: str | None = None
-    first_year: int | None = None
-    last_year: int | None = None
+    registration_period: Period | None = None
+    max_mileage_km: int | None = None
 
 
 def split_word(word: str) -> list[str]:
@@ -31,9 +33,10 @@ def split_word(word: str) -> list[str]:
     return re.findall(r"[a-z]+|[0-9]+", word)
 
 
-def is_year(part: str, normalized_text: str) -> bool:
-    is_model_name = part == "2008" and "peugeot" in normalized_text
-    return YEAR_PATTERN.fullmatch(part) is not None and not is_model_name
+def find_ambiguous_models(normalized_text: str) -> set[str]:
+    """Return the ambiguous model names whose make is in the text."""
+    terms = {TERM_BY_SYNONYM.get(word, word) for word in normalized_text.split()}
+    return {model for model, make in MAKE_BY_AMBIGUOUS_MODEL.items() if make in terms}
 
 
 def build_word_query(word: str, is_complete: bool) -> str:
@@ -70,21 +73,24 @@ def parse_text_query(text: str) -> TextQuery:
     if not normalized_text:
         return TextQuery(EMPTY_RESULT_QUERY)
 
-    years: list[int] = []
+    model_names = find_ambiguous_models(normalized_text)
+    max_mileage_km, remaining_text = extract_max_mileage_km(anyascii(text).lower())
+    period, remaining_text = extract_period(remaining_text, model_names)
+
     word_queries = []
     previous_word = None
-    for typed_word in text.replace(",", " ").split()[:MAX_WORD_COUNT]:
+    for typed_word in remaining_text.replace(",", " ").split()[:MAX_WORD_COUNT]:
         word = SERIES_PATTERN.sub(r"\1", normalize_text(typed_word))
         if not word or (word in STOP_WORDS and word != normalized_text):
             continue
-        if all(is_year(part, normalized_text) for part in word.split()):
-            years += map(int, word.split())
-            continue
-        if len(word) == 1:
+        if word in model_names:
+            word_queries.append(word)
+        elif len(word) == 1:
             word_queries.append(build_character_query(word, previous_word))
         else:
             word_queries.append(build_word_query(word, is_complete=not typed_word[-1].isalnum()))
         previous_word = word
 
-    tsquery = " & ".join(word_queries) or (None if years else EMPTY_RESULT_QUERY)
-    return TextQuery(tsquery, min(years, default=None), max(years, default=None))
+    has_range = period is not None or max_mileage_km is not None
+    tsquery = " & ".join(word_queries) or (None if has_range else EMPTY_RESULT_QUERY)
+    return TextQuery(tsquery, period, max_mileage_km)

@@ -34,6 +34,14 @@ async def names_by_id(factory):
         ("golf diesel 2020", {"golf"}),
         ("golf 2019-2021", {"golf"}),
         ("golf 2021 – 2019", {"golf"}),
+        ("golf 2020+", {"golf", "golf_r"}),
+        ("Golf ab 2021", {"golf_r"}),
+        ("golf bis 2021", {"golf"}),
+        ("golf from 2019 to 2021", {"golf"}),
+        ("golf 06/2020", {"golf"}),
+        ("golf ab 07.2020", {"golf_r"}),
+        ("peugeot 2008 2021", {"peugeot_2008"}),
+        ("passat variant", {"passat"}),
         ("golf 2.0 tdi", {"golf"}),
         ("golf r", {"golf_r"}),
         ("vw passat", {"passat"}),
@@ -72,6 +80,23 @@ async def test_typed_text_finds_intended_lots(buyer, names_by_id, query, expecte
     page = await buyer.get_json("/vehicles", query=query)
 
     assert {names_by_id[item["id"]] for item in page["items"]} == expected_names
+
+
+@pytest.mark.parametrize(
+    "query",
+    ["100000 km", "golf 100.000km", "golf bis 100 000 km", "golf <100,000 km", "100 tkm golf", "golf 100k"],
+)
+async def test_typed_mileage_is_a_maximum(factory, buyer, query):
+    expected_id = await factory.create_lot(model="Golf", mileageKm=100_000)
+    await factory.create_lot(model="Golf", mileageKm=100_001)
+
+    assert [item["id"] for item in (await buyer.get_json("/vehicles", query=query))["items"]] == [expected_id]
+
+
+async def test_model_name_after_its_make_is_not_a_body_type(factory, buyer):
+    await factory.create_lot(make="Volkswagen", model="Caddy", bodyType="van")
+
+    assert (await buyer.get_json("/vehicles", query="vw transporter"))["items"] == []
 
 
 @pytest.mark.usefixtures("names_by_id")
