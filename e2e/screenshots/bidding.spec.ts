@@ -9,16 +9,18 @@ import {
   sendAsBuyer,
   sendAsOperator,
   submitBid,
+  upsertCompany,
   type Credentials,
 } from '../support/backend';
 import { signInForPush } from '../support/push';
 import { captureScreen } from '../support/screenshots';
+import { createBuyerInBerlin, createLongNamedLot } from '../support/states';
 
 let buyer: Credentials;
 let rival: Credentials;
 
 test.beforeEach(async () => {
-  [buyer, rival] = [await createBuyer(), await createBuyer()];
+  [buyer, rival] = [await createBuyerInBerlin(), await createBuyer()];
 });
 
 async function createOutbidLot(): Promise<string> {
@@ -54,6 +56,25 @@ test('bid flow', async ({ page }) => {
   await slideToConfirm(page);
   await expect(page.getByTestId('edit-maximum')).toBeEnabled();
   await captureScreen(page, '10b-bid-placed');
+});
+
+test('bid with long names and a large amount', async ({ page }) => {
+  const name = 'Norddeutsche Nutzfahrzeughandelsgesellschaft mbH & Co. KG';
+  const dealer = await createBuyerInBerlin({ companyId: await upsertCompany(undefined, { name }) });
+  await signIn(page, dealer, `/vehicles/${await createLongNamedLot()}`);
+  await page.getByTestId('open-bid-sheet').click();
+  await captureScreen(page, '09e-bid-long-names');
+  await page.getByTestId('review-bid').click();
+  await captureScreen(page, '10h-confirmation-long-names');
+});
+
+test('lot withdrawn during the confirmation', async ({ page }) => {
+  const lotId = await createLot();
+  await signIn(page, buyer, `/vehicles/${lotId}`);
+  await openConfirmation(page);
+  await sendAsOperator('POST', `/vehicles/${lotId}/withdrawal`);
+  await expect(page.getByTestId('confirmation-track')).toBeHidden();
+  await captureScreen(page, '10i-confirmation-ended');
 });
 
 test('maximum bid', async ({ page }) => {

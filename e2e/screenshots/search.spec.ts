@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
 import { createBuyer } from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
+import { API_URL } from '../support/stack.mjs';
+import { createLongNamedLot, holdRequests } from '../support/states';
 
 const SAVED_SEARCHES_PATH = '/favourites?section=savedSearches';
 const SEARCH_REQUEST_PATTERN = /\/vehicles(\/summary)?(\?|$)/;
@@ -47,16 +49,20 @@ test('typed search', async ({ page }) => {
 });
 
 test('loading and failure', async ({ page }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await page.route(SEARCH_REQUEST_PATTERN, async route => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
-  });
+  const failRequests = await holdRequests(page, SEARCH_REQUEST_PATTERN);
   await signIn(page, accounts.buyer, '/search');
   await captureScreen(page, '21-loading-skeleton');
   failRequests();
   await captureScreen(page, '05g-search-error');
+  await page.getByTestId('open-filters').click();
+  await captureScreen(page, '06d-filter-counts-failed');
+});
+
+test('result with long names and no photo', async ({ page }) => {
+  await createLongNamedLot();
+  await signIn(page, accounts.buyer, '/search?query=extralang');
+  await expect(page.getByRole('link', { name: /Extralang/ }).first()).toBeVisible();
+  await captureScreen(page, '05h-search-long-names');
 });
 
 test('saved searches', async ({ page }) => {
@@ -67,6 +73,14 @@ test('saved searches', async ({ page }) => {
   await captureScreen(page, '16b-saved-search-menu');
   await page.getByTestId('delete-search').click();
   await captureScreen(page, '16c-saved-search-delete');
+});
+
+test('saved searches loading and failure', async ({ page }) => {
+  const failRequests = await holdRequests(page, `${API_URL}/saved-searches*`);
+  await signIn(page, await createBuyer(), SAVED_SEARCHES_PATH);
+  await captureScreen(page, '16e-saved-searches-loading');
+  failRequests();
+  await captureScreen(page, '16f-saved-searches-error');
 });
 
 test('no saved searches', async ({ page }) => {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
-import { createBuyer, createLot, createPurchase, sendAsBuyer } from '../support/backend';
+import { createBuyer, createLot, createPurchase } from '../support/backend';
 import { accounts, captureScreen } from '../support/screenshots';
+import { createBuyerInBerlin, createLongNamedLot, holdRequests } from '../support/states';
 
 async function enterDestination(page: Page, country: string, postcode: string): Promise<void> {
   await page.getByRole('combobox').selectOption(country);
@@ -30,6 +31,17 @@ test('transport calculator', async ({ page }) => {
   await captureScreen(page, '11f-transport-offline');
 });
 
+test('transport calculator without a price', async ({ page }) => {
+  const failRequests = await holdRequests(page, /transport-calculation/);
+  await signIn(page, await createBuyer(), `/vehicles/${await createLongNamedLot()}/transport`);
+  await expect(page.getByTestId('postcode-field')).toBeVisible();
+  await captureScreen(page, '11j-transport-empty-long-names');
+  await page.getByTestId('postcode-field').fill('10115');
+  await captureScreen(page, '11k-transport-loading');
+  failRequests();
+  await captureScreen(page, '11l-transport-error');
+});
+
 test('delivery address', async ({ page }) => {
   await signIn(page, await createBuyer(), '/search');
   await expect(page.getByTestId('delivery-address-button')).toBeVisible();
@@ -40,8 +52,7 @@ test('delivery address', async ({ page }) => {
 });
 
 test('transport booking', async ({ page }) => {
-  const buyer = await createBuyer();
-  await sendAsBuyer(buyer, 'PATCH', '/me', { deliveryCountry: 'DE', deliveryPostcode: '10115' });
+  const buyer = await createBuyerInBerlin();
   await signIn(page, buyer, `/purchases/${await createPurchase(buyer)}`);
   const bookingButton = page.getByTestId('transport-booking-button');
   await bookingButton.scrollIntoViewIfNeeded();
