@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
@@ -25,9 +25,19 @@ interface Props {
 export function AmountStepper({ lot, label, text, onChangeText, inputRef }: Props) {
   const { t } = useTranslation();
   const { formatEur } = useFormatters();
-  const amountStyle = useAmountStyle(text, 2 * (BUTTON_SIZE + spacing.lg));
-  const { amountEur = 0, error } = checkBidAmount(text, lot);
+  // Formatting while the user types would move the cursor.
+  const [isTyping, setIsTyping] = useState(false);
+  const { amountEur: parsedAmountEur, error } = checkBidAmount(text, lot);
+  const amountEur = parsedAmountEur ?? 0;
+  const displayedText = isTyping || parsedAmountEur === undefined ? text : formatEur(parsedAmountEur);
+  const amountStyle = useAmountStyle(displayedText, 2 * (BUTTON_SIZE + spacing.lg));
   const addAmount = (deltaEur: number) => onChangeText(formatEur(clampBidAmount(amountEur + deltaEur, lot)));
+
+  function handleTyping(typedText: string): void {
+    setIsTyping(true);
+    onChangeText(typedText);
+  }
+
   return (
     <Row gap="lg">
       <IconButton
@@ -49,8 +59,9 @@ export function AmountStepper({ lot, label, text, onChangeText, inputRef }: Prop
         selectTextOnFocus
         allowFontScaling={false}
         maxLength={MAX_TEXT_LENGTH}
-        value={text}
-        onChangeText={onChangeText}
+        value={displayedText}
+        onChangeText={handleTyping}
+        onBlur={() => setIsTyping(false)}
         style={[amountStyle, styles.input, error && styles.invalid]}
       />
       <IconButton

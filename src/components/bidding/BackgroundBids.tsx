@@ -43,12 +43,14 @@ export function BackgroundBidResults() {
 function PendingLabel({ request }: { request: PendingBid }) {
   const { t } = useTranslation();
   return (
-    <Row role="status" style={styles.pending}>
+    <Row gap="lg" role="status" style={styles.pending}>
       <ActivityIndicator color={colors.accent} />
-      <AppText variant="label">{t(`bidding.${request.kind}.checkingTitle`)}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {request.vehicleName}
-      </AppText>
+      <Column style={styles.pendingText}>
+        <AppText variant="label">{t(`bidding.${request.kind}.checkingTitle`)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {request.vehicleName}
+        </AppText>
+      </Column>
     </Row>
   );
 }
@@ -115,6 +117,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentSurface,
     pointerEvents: 'none',
   },
+  pendingText: { flexShrink: 1 },
   card: { borderRadius: radii.button, borderWidth: 1, paddingRight: spacing.xs },
   cardText: { flex: 1, gap: spacing.xxs, padding: spacing.lg },
 });

@@ -15,9 +15,9 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isOwnLead } from '../../utils/bidAmounts';
 import { getPriceEur } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Column, Row } from '../common/layout';
 import { ScreenFooter } from '../common/Screen';
+import { BidBarButton } from './BidBarButton';
 import { BidStatusLine } from './BidStatusLine';
 import { BlockedButton } from './BlockedButton';
 import { ProxyBidRow } from './ProxyBidRow';
@@ -52,21 +52,26 @@ export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
   function renderButton() {
     if (isPending) {
       return (
-        <Button variant="secondary" icon={Hourglass} label={t('bidding.bar.checking')} onPress={openSheet} />
+        <BidBarButton
+          variant="secondary"
+          icon={Hourglass}
+          label={t('bidding.bar.checking')}
+          onPress={openSheet}
+        />
       );
     }
     if (lot.bidStatus === 'won') {
       const openPurchase = () => navigation.navigate('PurchaseDetail', { purchaseId: vehicle.id });
-      return <Button icon={Receipt} label={t('bidding.bar.viewPurchase')} onPress={openPurchase} />;
+      return <BidBarButton icon={Receipt} label={t('bidding.bar.viewPurchase')} onPress={openPurchase} />;
     }
     if (isOwnLead(lot) && (blocker === null || blocker === 'limitReached')) {
-      return <Button disabled icon={Check} label={t('bidding.bar.youLead')} />;
+      return <BidBarButton disabled icon={Check} label={t('bidding.bar.youLead')} />;
     }
     if (blocker) {
       return <BlockedButton blocker={blocker} />;
     }
     const label = t('bidding.bar.bid', { amount: formatEur(lot.minimumBidEur) });
-    return <Button testID="open-bid-sheet" icon={Gavel} label={label} onPress={openSheet} />;
+    return <BidBarButton testID="open-bid-sheet" icon={Gavel} label={label} onPress={openSheet} />;
   }
 
   return (
@@ -84,7 +89,7 @@ export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
           onPress={() => dispatch(bidFlowOpened({ vehicle, kind: 'proxyBid' }))}
         />
       )}
-      <Row gap="xl">
+      <Row gap="lg">
         <Column accessible testID="bid-price" style={styles.price}>
           <AppText variant="caption" color="textSecondary">
             {getPriceLabel()}

@@ -69,7 +69,7 @@ export function BidAmountForm({ vehicle, lot, step }: Props & { vehicle: Vehicle
           )}
         </>
       )}
-      <Column gap="xs">
+      <Column gap="sm">
         <Row wrap gap="lg" style={styles.centered}>
           <LabelledAmount
             label={t(lot.bidCount > 0 ? 'common.currentBid' : 'common.startPrice')}

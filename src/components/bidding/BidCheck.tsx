@@ -22,7 +22,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Column, Divider, Row } from '../common/layout';
+import { Column, Row } from '../common/layout';
 import { VehicleSummary } from '../vehicle/VehicleSummary';
 
 const ROTATION_PERIOD_MS = 1200;
@@ -64,7 +64,7 @@ export function BidCheck({ vehicle, lot, request }: Props) {
       </Column>
       <Column gap="lg" style={styles.panel}>
         <VehicleSummary vehicle={vehicle} subtitle={subtitle} />
-        <Divider />
+        <View style={styles.divider} />
         <Row>
           <Icon icon={CircleCheck} size={STEP_ICON_SIZE} color="success" />
           <AppText variant="bodyStrong" style={styles.stepLabel}>
@@ -123,10 +123,11 @@ function ProgressRing({ size, thickness }: { size: number; thickness: number }) 
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center' },
+  heading: { alignItems: 'center', paddingTop: spacing.md },
   emblem: { alignItems: 'center', justifyContent: 'center' },
   emblemIcon: { position: 'absolute' },
   ring: { borderRadius: radii.pill, borderColor: colors.controlBackground, borderTopColor: colors.accent },
   panel: { padding: spacing.lg, borderRadius: radii.button, backgroundColor: colors.surfaceRaised },
+  divider: { height: 1, backgroundColor: colors.borderStrong },
   stepLabel: { flex: 1 },
 });

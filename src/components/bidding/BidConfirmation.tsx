@@ -6,12 +6,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import type { LotState, VehicleCard } from '../../services/api/schema';
 import type { BidKind } from '../../services/pendingBids/pendingBidStorage';
 import { bidFlowClosed, bidStepChanged } from '../../store/bidFlowSlice';
 import { submitConfirmedBid } from '../../store/bidThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
+import { getVehicleName } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column, Divider } from '../common/layout';
@@ -22,6 +24,9 @@ import { BlockedButton } from './BlockedButton';
 import { ConfirmationSlider } from './ConfirmationSlider';
 import { LargeJumpNotice } from './LargeJumpNotice';
 import { useAmountStyle } from './useAmountStyle';
+
+/** In a shorter window, the vehicle's summary would push the binding notice out of view. */
+const MIN_SUMMARY_HEIGHT = 600;
 
 interface Props {
   lot: LotState;
@@ -41,6 +46,7 @@ export function BidConfirmation({ vehicle, ...props }: Props & { vehicle: Vehicl
   const { formatEur } = useFormatters();
   const company = useAppSelector(selectUser)?.companyName;
   const amount = formatEur(amountEur);
+  const isShortWindow = useScaledWindowSize().height < MIN_SUMMARY_HEIGHT;
   const amountStyle = useAmountStyle(amount);
   const priceMovedText = hasPriceMoved(props)
     ? t('bidding.priceMoved.message', { minimum: formatEur(lot.minimumBidEur) })
@@ -50,6 +56,9 @@ export function BidConfirmation({ vehicle, ...props }: Props & { vehicle: Vehicl
   function renderNotices() {
     if (kind === 'proxyCancellation') {
       return <Notice tone="accent" icon={Info} message={t('bidding.proxyCancellation.explanation')} />;
+    }
+    if (lot.status !== 'open') {
+      return null;
     }
     if (priceMovedText) {
       return <Notice tone="warning" title={t('bidding.priceMoved.title')} message={priceMovedText} />;
@@ -69,12 +78,22 @@ export function BidConfirmation({ vehicle, ...props }: Props & { vehicle: Vehicl
 
   return (
     <>
-      <VehicleSummary vehicle={vehicle} />
-      <Divider />
+      {!isShortWindow && (
+        <>
+          <VehicleSummary vehicle={vehicle} />
+          <Divider />
+        </>
+      )}
       <Column gap="xxs" style={styles.amount}>
-        <AppText variant="overline" color="textTertiary" align="center">
-          {t(`bidding.${kind}.amountLabel`)}
-        </AppText>
+        {isShortWindow ? (
+          <AppText variant="label" color="textSecondary" align="center">
+            {`${t('common.lot', { number: vehicle.lotNumber })} · ${getVehicleName(vehicle)}`}
+          </AppText>
+        ) : (
+          <AppText variant="overline" color="textTertiary" align="center">
+            {t(`bidding.${kind}.amountLabel`)}
+          </AppText>
+        )}
         <AppText
           allowFontScaling={false}
           color={priceMovedText ? 'textTertiary' : 'textPrimary'}
@@ -122,15 +141,20 @@ export function BidConfirmationActions(props: Props) {
         />
       );
     }
+    const actionLabel = t(`bidding.${kind}.confirm`, { amount });
     return isScreenReaderEnabled ? (
-      <Button label={t(`bidding.${kind}.confirm`, { amount })} onPress={submitBid} />
+      <Button label={actionLabel} onPress={submitBid} />
     ) : (
-      <ConfirmationSlider label={t(`bidding.${kind}.slide`, { amount })} onConfirm={submitBid} />
+      <ConfirmationSlider
+        label={t(`bidding.${kind}.slide`, { amount })}
+        actionLabel={actionLabel}
+        onConfirm={submitBid}
+      />
     );
   }
 
   function getSecondaryAction() {
-    if (isSending) {
+    if (isSending || blocker === 'ended') {
       return { label: t('bidding.checking.leave'), action: bidFlowClosed() };
     }
     if (kind === 'proxyCancellation') {

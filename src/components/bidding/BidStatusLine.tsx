@@ -32,7 +32,7 @@ export function BidStatusLine({ lot, blocker, isPending }: Props) {
         <Column fill>
           <Caption text={t(`bidding.bar.offlineStatus.${status}`)} />
         </Column>
-        <Caption text={t('bidding.bar.dueToEnd', { time: endTime })} />
+        <Caption text={t('connection.dueToEnd', { time: endTime })} />
       </Row>
     );
   }

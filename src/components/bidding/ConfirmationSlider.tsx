@@ -13,7 +13,14 @@ const THUMB_WIDTH = 72;
 const TRACK_INSET = 5;
 const CONFIRMATION_RATIO = 0.85;
 
-export function ConfirmationSlider({ label, onConfirm }: { label: string; onConfirm: () => void }) {
+interface Props {
+  label: string;
+  /** Names the action for switch and voice control, which cannot slide. */
+  actionLabel: string;
+  onConfirm: () => void;
+}
+
+export function ConfirmationSlider({ label, actionLabel, onConfirm }: Props) {
   const [maxOffset, setMaxOffset] = useState(0);
   const offset = useSharedValue(0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -32,6 +39,12 @@ export function ConfirmationSlider({ label, onConfirm }: { label: string; onConf
   return (
     <View
       testID="confirmation-track"
+      accessible
+      role="button"
+      aria-label={actionLabel}
+      accessibilityActions={[{ name: 'activate', label: actionLabel }]}
+      onAccessibilityAction={onConfirm}
+      onAccessibilityTap={onConfirm}
       style={styles.track}
       onLayout={event => setMaxOffset(event.nativeEvent.layout.width - THUMB_WIDTH - 2 * TRACK_INSET)}
     >
@@ -50,11 +63,13 @@ export function ConfirmationSlider({ label, onConfirm }: { label: string; onConf
 
 const styles = StyleSheet.create({
   track: {
-    height: 68,
+    minHeight: 68,
+    gap: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: THUMB_WIDTH + spacing.lg,
-    paddingRight: spacing.xl,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.accent,

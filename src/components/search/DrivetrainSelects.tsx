@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { Facets, Gearbox, SearchCriteria } from '../../services/api/schema';
 import { toggleOption } from '../../utils/searchCriteria';
 import { Column, Row } from '../common/layout';
+import type { Option } from '../common/OptionSheet';
 import { SelectField } from '../common/SelectField';
 import { ChipScroller } from './ChipScroller';
-import { listFilterOptions, type FilterOption } from './facetOptions';
+import { formatOptionWithCount, listFilterOptions, type FilterOption } from './facetOptions';
 import { RemovableChip } from './RemovableChip';
 
 interface Props {
@@ -15,23 +15,16 @@ interface Props {
   onChange: (criteria: SearchCriteria) => void;
 }
 
+function buildSelectOption(option: FilterOption): Option<string> {
+  return { value: option.value, label: formatOptionWithCount(option) };
+}
+
 /** Each chosen fuel becomes a chip, so that several can be combined. There is one gearbox. */
 export function DrivetrainSelects({ criteria, facets, onChange }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const fuels = listFilterOptions('fuel', criteria, facets?.fuel);
   const selectedFuels = fuels.filter(fuel => fuel.isSelected);
   const gearboxes = listFilterOptions('gearbox', criteria, facets?.gearbox);
-
-  function buildSelectOption({ value, label, count }: FilterOption) {
-    return {
-      value,
-      label:
-        count === undefined
-          ? label
-          : t('search.filters.optionWithCount', { label, number: formatNumber(count) }),
-    };
-  }
 
   return (
     <Column gap="xs">

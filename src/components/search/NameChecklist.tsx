@@ -7,7 +7,6 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { FacetOption, SearchCriteria } from '../../services/api/schema';
 import { toggleOption } from '../../utils/searchCriteria';
 import { AppText } from '../common/AppText';
@@ -16,6 +15,7 @@ import { Column, Row } from '../common/layout';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
+import { CountedLabel } from './CountedLabel';
 import { listFilterOptions } from './facetOptions';
 
 const SKELETON_ROW_COUNT = 4;
@@ -37,7 +37,6 @@ function normalizeName(text: string): string {
 /** The makes, or the models of the chosen makes, in alphabetical order. */
 export function NameChecklist({ name, criteria, options, isLoading, onChange }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const [text, setText] = useState('');
 
   if (name === 'model' && !criteria.make && !criteria.model) {
@@ -86,16 +85,7 @@ export function NameChecklist({ name, criteria, options, isLoading, onChange }: 
                 size={22}
                 color={isSelected ? 'accent' : 'outline'}
               />
-              <Column fill>
-                <AppText variant="input" color={isSelected ? 'accent' : 'textPrimary'}>
-                  {label}
-                </AppText>
-              </Column>
-              {count !== undefined && (
-                <AppText variant="numberCaption" color="textSecondary">
-                  {formatNumber(count)}
-                </AppText>
-              )}
+              <CountedLabel label={label} count={count} isSelected={isSelected} />
             </Row>
           </Touchable>
         ))}

@@ -9,7 +9,7 @@ import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/layout';
 import { ChipScroller } from './ChipScroller';
-import { listFilterOptions } from './facetOptions';
+import { formatOptionWithCount, listFilterOptions } from './facetOptions';
 
 interface Props {
   name: OptionName;
@@ -36,11 +36,7 @@ export function OptionChipGroup({ name, criteria, facet, onChange }: Props) {
             key={value}
             testID={`option-${value}`}
             label={name === 'country' ? value : label}
-            aria-label={
-              count === undefined
-                ? label
-                : t('search.filters.optionWithCount', { label, number: formatNumber(count) })
-            }
+            aria-label={formatOptionWithCount({ label, count })}
             isSelected={isSelected}
             leading={
               <>

@@ -2,7 +2,9 @@ import truncate from 'lodash-es/truncate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOnReconnect } from '../../hooks/useOnReconnect';
 import { getErrorMessage } from '../../i18n/labels';
+import { getApiError } from '../../services/api/errors';
 import { savedSearchesApi } from '../../services/api/savedSearchesApi';
 import type { SearchCriteria } from '../../services/api/schema';
 import { useAppDispatch } from '../../store/hooks';
@@ -39,12 +41,14 @@ export function SaveSearchSheet({ isOpen, criteria, onClose }: Props) {
   const isOnline = useIsOnline();
   const [createSavedSearch, { isLoading, isSuccess, error, reset }] =
     savedSearchesApi.useCreateSavedSearchMutation();
+  useOnReconnect(() => error && reset());
   // Closing the sheet keeps the typed name for as long as the criteria stay the same.
   const [draft, setDraft] = useState(() => createDraft(criteria));
   if (draft.criteria !== criteria) {
     setDraft(createDraft(criteria));
   }
   const excludesUpcoming = criteria.auctionStatus?.includes('upcoming') === false;
+  const isUnconfirmed = getApiError(error).code === 'unreachable';
   const canSave = isOnline && draft.name.trim() !== '';
 
   async function saveSearch(): Promise<void> {
@@ -106,7 +110,11 @@ export function SaveSearchSheet({ isOpen, criteria, onClose }: Props) {
         <Notice tone="accent" message={t('savedSearches.upcomingHint')} />
       )}
       {error && (
-        <Notice tone="danger" title={t('savedSearches.saveFailed')} message={getErrorMessage(error)} />
+        <Notice
+          tone="danger"
+          title={t(isUnconfirmed ? 'savedSearches.saveUnconfirmed' : 'savedSearches.saveFailed')}
+          message={getErrorMessage(error)}
+        />
       )}
       {!error && !isOnline && <Notice tone="warning" message={t('errors.unreachable')} />}
     </BottomSheet>

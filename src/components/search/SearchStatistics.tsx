@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { SearchSummary } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -12,6 +13,7 @@ import { SkeletonBlock } from '../common/Skeleton';
 export function SearchStatistics({ summary }: { summary?: SearchSummary }) {
   const { t } = useTranslation();
   const { formatEur, formatNumber } = useFormatters();
+  const labelVariant = useIsNarrowWindow() ? 'captionSmall' : 'overline';
   const cells = [
     { name: 'medianPrice', value: summary?.medianPriceEur, format: formatEur },
     { name: 'medianMileage', value: summary?.medianMileageKm, format: formatNumber },
@@ -21,7 +23,7 @@ export function SearchStatistics({ summary }: { summary?: SearchSummary }) {
     <Card isFlush style={styles.strip}>
       {cells.map(({ name, value, format }, index) => (
         <Column key={name} fill accessible gap="xxs" style={[styles.cell, index > 0 && styles.divided]}>
-          <AppText variant="overline" color="textTertiary" align="center">
+          <AppText variant={labelVariant} color="textTertiary" align="center">
             {t(`search.statistics.${name}`)}
           </AppText>
           {typeof value === 'number' ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SearchCriteria, SearchSummary } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
@@ -20,6 +21,7 @@ interface Props {
 export function SearchTitle({ criteria, summary, isLoading, onSave }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const isOnline = useIsOnline();
   // The facet also has the countries that the filter excludes.
   const countries = summary?.facets.country.filter(({ value }) => criteria.country?.includes(value) ?? true);
@@ -46,9 +48,11 @@ export function SearchTitle({ criteria, summary, isLoading, onSave }: Props) {
         style={styles.saveButton}
       >
         <Icon icon={BookmarkPlus} size={17} color={isOnline ? 'accent' : 'textTertiary'} />
-        <AppText variant="label" color={isOnline ? 'textPrimary' : 'textTertiary'}>
-          {t('search.saveButton')}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="label" color={isOnline ? 'textPrimary' : 'textTertiary'}>
+            {t('search.saveButton')}
+          </AppText>
+        )}
       </Touchable>
     </Row>
   );

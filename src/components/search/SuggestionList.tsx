@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { Suggestion } from '../../services/api/schema';
 import { searchApi } from '../../services/api/searchApi';
 import { AppText } from '../common/AppText';
@@ -16,6 +15,7 @@ import { Column, Row } from '../common/layout';
 import { ScreenContent } from '../common/Screen';
 import { TextLink } from '../common/TextLink';
 import { Touchable } from '../common/Touchable';
+import { CountedLabel } from './CountedLabel';
 
 const EXAMPLE_NAMES = ['model', 'years', 'bodyType'] as const;
 
@@ -97,19 +97,11 @@ interface RowProps {
 }
 
 function SuggestionRow({ icon, label, count, onPress }: RowProps) {
-  const { formatNumber } = useFormatters();
   return (
     <Touchable onPress={onPress}>
       <Row gap="lg" style={styles.row}>
         <Icon icon={icon} color="textTertiary" />
-        <Column fill>
-          <AppText variant="input">{label}</AppText>
-        </Column>
-        {count !== undefined && (
-          <AppText variant="numberCaption" color="textSecondary">
-            {formatNumber(count)}
-          </AppText>
-        )}
+        <CountedLabel label={label} count={count} />
       </Row>
     </Touchable>
   );

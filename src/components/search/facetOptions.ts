@@ -1,4 +1,6 @@
+import { t } from 'i18next';
 import union from 'lodash-es/union';
+import { getFormatters } from '../../i18n/formatters';
 import type { FacetOption, SearchCriteria } from '../../services/api/schema';
 import { formatOption, getSelectedOptions, type OptionName } from '../../utils/searchCriteria';
 
@@ -18,6 +20,13 @@ const FIXED_VALUES: Partial<Record<OptionName, string[]>> = {
   auctionStatus: ['live', 'upcoming', 'closed'],
   vatRegime: ['vat', 'margin'],
 } satisfies SearchCriteria;
+
+/** `Diesel (214)` */
+export function formatOptionWithCount({ label, count }: Pick<FilterOption, 'label' | 'count'>): string {
+  return count === undefined
+    ? label
+    : t('search.filters.optionWithCount', { label, number: getFormatters().formatNumber(count) });
+}
 
 export function listFilterOptions(
   name: OptionName,

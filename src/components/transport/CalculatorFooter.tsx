@@ -7,8 +7,8 @@ import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
 import { transportApi } from '../../services/api/transportApi';
 import { Button } from '../common/Button';
+import { FooterNote } from '../common/FooterNote';
 import { ScreenFooter } from '../common/Screen';
-import { Footnote } from './Footnote';
 
 interface Props {
   vehicle: VehicleCard;
@@ -39,7 +39,7 @@ export function CalculatorFooter({ vehicle, hasPrice, onBook }: Props) {
   const disabledReason = getDisabledReason();
   return (
     <ScreenFooter>
-      {disabledReason && <Footnote isCentered text={disabledReason} />}
+      {disabledReason && <FooterNote text={disabledReason} />}
       <Button
         testID="add-transport-button"
         icon={disabledReason ? Lock : Truck}

@@ -35,7 +35,7 @@ interface Props {
   accessory?: ReactNode;
 }
 
-function countCharacters(postcode: string): number {
+function getUnformattedLength(postcode: string): number {
   return postcode.replace(/[\s-]/g, '').length;
 }
 
@@ -69,7 +69,7 @@ export function DestinationFields({
 
   function renderStatus() {
     const isTyping =
-      isFocused && !isSubmitted && countCharacters(value.destPostcode) < countCharacters(example);
+      isFocused && !isSubmitted && getUnformattedLength(value.destPostcode) < getUnformattedLength(example);
     if (errorCode === 'invalid_postcode' && !isTyping) {
       return <FieldError message={t('transport.destination.invalid', { example })} />;
     }

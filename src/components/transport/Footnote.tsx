@@ -5,15 +5,9 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/layout';
 
-interface Props {
-  text: string;
-  icon?: LucideIcon;
-  isCentered?: boolean;
-}
-
-export function Footnote({ text, icon = Info, isCentered }: Props) {
+export function Footnote({ text, icon = Info }: { text: string; icon?: LucideIcon }) {
   return (
-    <Row gap="sm" style={[styles.footnote, isCentered && styles.centered]}>
+    <Row gap="sm" style={styles.footnote}>
       <Icon icon={icon} size={15} color="textTertiary" />
       <AppText variant="caption" color="textSecondary">
         {text}
@@ -22,7 +16,4 @@ export function Footnote({ text, icon = Info, isCentered }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  footnote: { alignItems: 'flex-start' },
-  centered: { justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ footnote: { alignItems: 'flex-start' } });

@@ -1,64 +1,11 @@
-import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLiveLot, useLotPhase } from '../../hooks/useLiveLot';
 import type { TransportOffer, TransportService, VehicleCard } from '../../services/api/schema';
-import { bidFlowOpened } from '../../store/bidFlowSlice';
-import { useAppDispatch } from '../../store/hooks';
-import { getPriceEur } from '../../utils/vehicle';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card, cardStyles } from '../common/Card';
-import { Column, Divider, Row } from '../common/layout';
+import { Column, Divider } from '../common/layout';
 import { ValueRow } from '../common/ValueRow';
-import { TariffHeading } from './QuoteSummary';
-
-/** Adds transport to what the company would pay: its leading or winning bid, or else the next bid. */
-function DeliveredTotal({ vehicle, transportEur }: { vehicle: VehicleCard; transportEur: number }) {
-  const { t } = useTranslation();
-  const { formatEur } = useFormatters();
-  const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
-  const lot = useLiveLot(vehicle);
-  const phase = useLotPhase(lot);
-  const basis = lot.bidStatus === 'won' || lot.bidStatus === 'leading' ? lot.bidStatus : 'nextBid';
-  if (basis === 'nextBid' && (phase === 'closing' || phase === 'ended')) {
-    return null;
-  }
-
-  function openBidSheet(): void {
-    Keyboard.dismiss();
-    dispatch(bidFlowOpened({ vehicle }));
-  }
-
-  return (
-    <Row spread wrap style={[cardStyles.textPadding, styles.total]}>
-      <Column style={styles.totalText}>
-        <AppText variant="caption" color="textSecondary">
-          {t(`transport.breakdown.deliveredTotal.${basis}`)}
-        </AppText>
-        <AppText variant="numberMedium">
-          {formatEur((basis === 'nextBid' ? lot.minimumBidEur : getPriceEur(lot)) + transportEur)}
-        </AppText>
-        <AppText variant="captionSmall" color="textTertiary">
-          {t(`common.vatRegime.${vehicle.vatRegime}`)}
-        </AppText>
-      </Column>
-      {basis === 'nextBid' && phase === 'live' && (
-        <Button
-          size="small"
-          icon={Gavel}
-          label={t('transport.breakdown.bid', { amount: formatEur(lot.minimumBidEur) })}
-          disabled={!isOnline}
-          onPress={openBidSheet}
-        />
-      )}
-    </Row>
-  );
-}
+import { DeliveredTotalRow } from './DeliveredTotalRow';
+import { TariffHeading } from './TariffHeading';
 
 interface Props {
   vehicle: VehicleCard;
@@ -99,12 +46,7 @@ export function PriceBreakdownCard({ vehicle, destCountry, offer, service }: Pro
           value={formatEur(price.priceEur)}
         />
       </Column>
-      <DeliveredTotal vehicle={vehicle} transportEur={price.priceEur} />
+      <DeliveredTotalRow vehicle={vehicle} transportEur={price.priceEur} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { paddingVertical: 10, backgroundColor: colors.surfaceRaised },
-  totalText: { flexShrink: 1 },
-});

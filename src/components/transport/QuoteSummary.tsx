@@ -37,22 +37,6 @@ function RouteEnd({ country, postcode, town, isDestination }: RouteEndProps) {
   );
 }
 
-export function TariffHeading({ title, tariffVersion }: { title: string; tariffVersion?: string }) {
-  const { t } = useTranslation();
-  return (
-    <Row spread wrap gap="xs">
-      <AppText variant="overline" color="textTertiary" role="heading">
-        {title}
-      </AppText>
-      {tariffVersion !== undefined && (
-        <AppText variant="caption" color="textTertiary">
-          {t('transport.tariff', { version: tariffVersion })}
-        </AppText>
-      )}
-    </Row>
-  );
-}
-
 export function QuoteSummary({ vehicle, quote }: { vehicle: VehicleCard; quote: QuoteResponse }) {
   const { t } = useTranslation();
   const { formatEur, formatKm } = useFormatters();

@@ -18,7 +18,8 @@ import { Column } from '../common/layout';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { useDeliveryAddress } from './destinations';
 import { Footnote } from './Footnote';
-import { QuoteSummary, TariffHeading } from './QuoteSummary';
+import { QuoteSummary } from './QuoteSummary';
+import { TariffHeading } from './TariffHeading';
 
 function OrderDetails({ order }: { order: TransportOrderResponse }) {
   return (

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -11,13 +12,15 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { FooterNote } from '../common/FooterNote';
 import { SectionHeader } from '../common/headers';
 import { Notice } from '../common/Notice';
 import { ScreenContent, ScreenFooter } from '../common/Screen';
 import { DeliveryDetailsFields } from './DeliveryDetailsFields';
 import { Footnote } from './Footnote';
-import { QuoteSummary, TariffHeading } from './QuoteSummary';
-import { PendingContent } from './TransportScreenFrame';
+import { QuoteSummary } from './QuoteSummary';
+import { TariffHeading } from './TariffHeading';
+import { TransportPlaceholder } from './TransportPlaceholder';
 import { useTransportBooking } from './useTransportBooking';
 
 interface Props {
@@ -31,26 +34,27 @@ export function TransportBookingForm({ vehicle, request, onBooked }: Props) {
   const { formatEur, formatDayAndTime } = useFormatters();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const booking = useTransportBooking(request);
+  const booking = useTransportBooking(request, order => {
+    const title = t('transport.booking.booked', { price: formatEur(order.quote.priceEur) });
+    dispatch(toastShown({ tone: 'success', title }));
+    onBooked();
+  });
   const { quote, storedOrder, bookingError } = booking;
   if (!quote) {
-    return <PendingContent error={booking.quoteError} onRetry={booking.retryQuote} />;
+    return <TransportPlaceholder error={booking.quoteError} onRetry={booking.retryQuote} />;
   }
   const price = formatEur(quote.priceEur);
 
-  async function confirmQuote({ id }: QuoteResponse): Promise<void> {
+  function confirmQuote({ id }: QuoteResponse): void {
     Keyboard.dismiss();
-    if (await booking.submitBooking(id)) {
-      dispatch(toastShown({ tone: 'success', title: t('transport.booking.booked', { price }) }));
-      onBooked();
-    }
+    booking.submitBooking(id);
   }
 
   function renderStatus() {
     switch (bookingError?.code) {
       case undefined:
       case 'validation_failed':
-        return !isOnline && <Footnote isCentered text={t('transport.booking.offline')} />;
+        return !isOnline && <FooterNote icon={WifiOff} text={t('transport.booking.offline')} />;
       case 'quote_expired':
         return <Notice tone="warning" icon={Clock} message={t('transport.booking.expired', { price })} />;
       case 'unreachable':

@@ -5,28 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
 import { getPriceEur } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
 import { Column, Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
 import { useDeliveryAddress } from './destinations';
-import { IconTile } from '../common/IconTile';
 
 export function TransportEstimateRow({ vehicle }: { vehicle: VehicleCard }) {
   const { t } = useTranslation();
   const { formatEur } = useFormatters();
   const navigation = useNavigation();
   const address = useDeliveryAddress();
+  const isOnline = useIsOnline();
   const lot = useLiveLot(vehicle);
   const transport = address && vehicle.transport;
 
   function getSubtitle(): string {
     if (!transport) {
-      return t('transport.estimate.noDestination');
+      return t(isOnline ? 'transport.estimate.noDestination' : 'transport.estimate.offline');
     }
     if (transport.priceEur === null) {
       return t(`transport.unavailable.${transport.reason}.title`);

@@ -3,26 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { VehicleCard } from '../../services/api/schema';
 import { vehiclesApi } from '../../services/api/vehiclesApi';
 import { getVehicleName } from '../../utils/vehicle';
-import { ErrorView } from '../common/ErrorView';
 import { StackHeader } from '../common/headers';
-import { Screen, ScreenContent } from '../common/Screen';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
-
-export function PendingContent({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  return (
-    <ScreenContent>
-      {error ? (
-        <ErrorView error={error} onRetry={onRetry} />
-      ) : (
-        <Skeleton>
-          <SkeletonBlock height={180} />
-          <SkeletonBlock height={106} />
-          <SkeletonBlock height={180} />
-        </Skeleton>
-      )}
-    </ScreenContent>
-  );
-}
+import { Screen } from '../common/Screen';
+import { TransportPlaceholder } from './TransportPlaceholder';
 
 interface Props {
   title: string;
@@ -40,7 +23,7 @@ export function TransportScreenFrame({ title, vehicleId, renderContent }: Props)
         title={title}
         subtitle={vehicle && `${getVehicleName(vehicle)} · ${t('common.lot', { number: vehicle.lotNumber })}`}
       />
-      {vehicle ? renderContent(vehicle) : <PendingContent error={error} onRetry={refetch} />}
+      {vehicle ? renderContent(vehicle) : <TransportPlaceholder error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -16,19 +16,19 @@ import { Card, cardStyles } from '../common/Card';
 import { Flag } from '../common/Flag';
 import { SectionHeader } from '../common/headers';
 import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
 import { Column, Divider, Row } from '../common/layout';
 import { TextLink } from '../common/TextLink';
 import { DeliveryAddressSheet } from './DeliveryAddressSheet';
 import { formatPickup, useDeliveryAddress } from './destinations';
 import { Footnote } from './Footnote';
-import { IconTile } from '../common/IconTile';
 import { SERVICE_ICONS } from './serviceIcons';
 
 function ServiceCell(props: { service: TransportService; priceEur: number; leadDays: number }) {
   const { t } = useTranslation();
   const { formatEur } = useFormatters();
   return (
-    <Column fill gap="xs" style={cardStyles.textPadding}>
+    <Column accessible fill gap="xs" style={cardStyles.textPadding}>
       <Row gap="sm">
         <Icon icon={SERVICE_ICONS[props.service]} size={14} color="textSecondary" />
         <AppText variant="caption" color="textSecondary">

@@ -11,7 +11,7 @@ export interface DeliveryAddress extends DestinationInput {
   shortLabel: string;
 }
 
-export function formatLocation(postcode: string, town: string | null): string {
+function formatLocation(postcode: string, town: string | null): string {
   return town && !postcode.includes(town) ? `${postcode} ${town}` : postcode;
 }
 

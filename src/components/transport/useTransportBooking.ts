@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useOnReconnect } from '../../hooks/useOnReconnect';
 import { getApiError } from '../../services/api/errors';
 import type { QuoteInput, TransportOrderResponse } from '../../services/api/schema';
 import { transportApi } from '../../services/api/transportApi';
@@ -8,7 +9,7 @@ import { bookingDraftChanged, transportBooked, type DeliveryDetails } from '../.
 import { isSameDestination } from './destinations';
 
 /** Requests a quote, and holds the form with which it is booked. */
-export function useTransportBooking(request: QuoteInput) {
+export function useTransportBooking(request: QuoteInput, onBooked: (order: TransportOrderResponse) => void) {
   const dispatch = useAppDispatch();
   const draftKey = [request.vehicleId, request.destCountry, request.destPostcode].join(':');
   const draft = useAppSelector(state => state.transport.drafts[draftKey]);
@@ -21,6 +22,11 @@ export function useTransportBooking(request: QuoteInput) {
   useEffect(() => {
     createQuote(request);
   }, [createQuote, request]);
+  useOnReconnect(() => {
+    if (quoting.isError) {
+      createQuote(request);
+    }
+  });
 
   const quote = quoting.isSuccess ? quoting.data : undefined;
   const contactSource = storedOrder ?? lastOrder;
@@ -35,19 +41,28 @@ export function useTransportBooking(request: QuoteInput) {
     ...draft,
   };
 
+  const bookingError = booking.error && getApiError(booking.error);
+  // After a lost response, the refetched order shows whether the request was stored.
+  const isStoredWithoutResponse =
+    bookingError?.code === 'unreachable' && storedOrder?.quote.id === booking.originalArgs?.quoteId;
+  const bookedOrder = isStoredWithoutResponse ? storedOrder : booking.data;
+  const completeBooking = useEffectEvent((order: TransportOrderResponse) => {
+    booking.reset();
+    dispatch(transportBooked({ draftKey, order }));
+    onBooked(order);
+  });
+  useEffect(() => {
+    if (bookedOrder) {
+      completeBooking(bookedOrder);
+    }
+  }, [bookedOrder]);
+
   /** An expired quote is replaced and not booked, because the user has not confirmed the new price. */
-  async function submitBooking(quoteId: string): Promise<TransportOrderResponse | undefined> {
-    const { data: order, error } = await bookTransport({
-      purchaseId: request.vehicleId,
-      quoteId,
-      ...details,
-    });
-    if (order) {
-      dispatch(transportBooked({ draftKey, order }));
-    } else if (getApiError(error).code === 'quote_expired') {
+  async function submitBooking(quoteId: string): Promise<void> {
+    const { error } = await bookTransport({ purchaseId: request.vehicleId, quoteId, ...details });
+    if (error && getApiError(error).code === 'quote_expired') {
       createQuote(request);
     }
-    return order;
   }
 
   return {
@@ -60,7 +75,7 @@ export function useTransportBooking(request: QuoteInput) {
       dispatch(bookingDraftChanged({ draftKey, changes })),
     submitBooking,
     isSubmitting: booking.isLoading,
-    bookingError: booking.error && getApiError(booking.error),
+    bookingError,
     submittedDetails: booking.originalArgs,
   };
 }

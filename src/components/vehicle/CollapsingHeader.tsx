@@ -49,7 +49,9 @@ export function CollapsingHeader({
         <BackButton variant={buttonVariant} />
         {isCollapsed && (
           <Column fill>
-            <AppText variant="titleSmall">{getVehicleName(vehicle)}</AppText>
+            <AppText variant="titleSmall" role="heading">
+              {getVehicleName(vehicle)}
+            </AppText>
             <AppText variant="numberCaption" color="textSecondary">
               {`${t('common.lot', { number: vehicle.lotNumber })} · ${formatKm(vehicle.mileageKm)}`}
             </AppText>

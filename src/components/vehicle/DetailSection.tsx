@@ -5,8 +5,8 @@ import { spacing, type Tone } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/headers';
-import { Column, Row } from '../common/layout';
 import { IconTile } from '../common/IconTile';
+import { Column, Row } from '../common/layout';
 
 interface Props {
   title: string;

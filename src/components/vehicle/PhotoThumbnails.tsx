@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Photo } from '../common/Photo';
 import { Touchable } from '../common/Touchable';
@@ -16,10 +17,12 @@ interface Props {
 
 export function PhotoThumbnails({ urls, selectedIndex, onSelect }: Props) {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<string>>(null);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: ITEM_WIDTH * Math.max(selectedIndex - 2, 0) });
-  }, [selectedIndex]);
+    const offset = ITEM_WIDTH * Math.max(selectedIndex - 2, 0);
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedIndex]);
   return (
     <FlatList
       ref={listRef}

@@ -7,9 +7,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { getLabel } from '../../i18n/labels';
 import type { VehicleCard, VehicleDetail } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
@@ -25,8 +26,7 @@ const MIN_THREE_COLUMN_WIDTH = 375;
 export function SpecificationGrid({ card, detail }: { card: VehicleCard; detail?: VehicleDetail }) {
   const { t } = useTranslation();
   const { formatKm, formatRegistration } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
+  const cellWidth = useScaledWindowSize().width < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
   const cells = [
     { icon: Calendar, label: t('vehicle.registered'), value: formatRegistration(card.firstRegistration) },
     { icon: Fuel, label: t('vehicle.fuel'), value: t(`common.fuel.${card.fuel}`) },
@@ -48,7 +48,7 @@ export function SpecificationGrid({ card, detail }: { card: VehicleCard; detail?
       </Row>
       <View style={styles.grid}>
         {cells.map(({ icon, label, value }) => (
-          <Column key={label} gap="xxs" style={[styles.cell, { width: cellWidth }]}>
+          <Column key={label} accessible gap="xxs" style={[styles.cell, { width: cellWidth }]}>
             <Row gap="xs">
               <Icon icon={icon} size={13} color="textTertiary" />
               <AppText variant="caption" color="textTertiary">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getLabel } from '../../i18n/labels';
 import type { VehicleCard } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
@@ -42,6 +43,7 @@ export function VehicleCardLayout({
   const { t } = useTranslation();
   const { formatKm, formatRegistration } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const location = vehicle.locationTown ?? getLabel('country', vehicle.locationCountry);
   const primaryColor = isDimmed ? 'textTertiary' : 'textPrimary';
   const secondaryColor = isDimmed ? 'textTertiary' : 'textSecondary';
@@ -54,7 +56,10 @@ export function VehicleCardLayout({
         style={[cardStyles.photoPadding, !footer && styles.linkWithoutFooter]}
       >
         <Row gap="lg" style={styles.summary}>
-          <Photo url={vehicle.photoUrl} style={[styles.photo, isDimmed && styles.dimmedPhoto]} />
+          <Photo
+            url={vehicle.photoUrl}
+            style={[styles.photo, isNarrow && styles.narrowPhoto, isDimmed && styles.dimmedPhoto]}
+          />
           <Column fill gap="xxs" style={styles.text}>
             <AppText variant="caption" color={secondaryColor} style={styles.make}>
               {showLotNumber
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
   linkWithoutFooter: { paddingBottom: 0 },
   summary: { alignItems: 'stretch' },
   photo: { width: '40%', minHeight: 96, maxHeight: 120, borderRadius: radii.thumbnail },
+  narrowPhoto: { width: '32%', minHeight: 76, maxHeight: 84 },
   text: { paddingVertical: spacing.xs },
   make: { marginRight: HEART_OVERLAP, marginBottom: spacing.xxs },
   facts: { marginTop: 'auto', paddingTop: spacing.xs },

@@ -16,7 +16,7 @@ export function VehicleHeading({ vehicle, auctionTitle }: { vehicle: VehicleCard
   const navigation = useNavigation();
   const lotLabel = t('common.lot', { number: vehicle.lotNumber });
   return (
-    <View>
+    <View style={styles.heading}>
       <Touchable
         role="link"
         accessibilityHint={t('vehicle.openAuction')}
@@ -42,6 +42,7 @@ export function VehicleHeading({ vehicle, auctionTitle }: { vehicle: VehicleCard
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.xs },
   // The touch target is taller than its text, and overlaps the faded edge of the gallery.
   auctionLink: {
     minHeight: sizes.touchTarget,

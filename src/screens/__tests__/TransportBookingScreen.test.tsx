@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser, buildVehicle } from '../../../dev/fakes/records';
 import {
@@ -7,6 +7,7 @@ import {
   buildQuote,
   buildTransportOrder,
 } from '../../../dev/fakes/transportRecords';
+import { setNetworkType } from '../../../dev/testing/device';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 
 const ORDER_PATH = '/purchases/{purchase_id}/transport-order';
@@ -84,6 +85,30 @@ test('says that the booking is unconfirmed when the response is lost', async () 
   );
   await pressButton('Book transport for €539');
   expect(screen.getByText(/could not confirm your booking/)).toBeVisible();
+});
+
+test('reports a booking that was stored although its response was lost', async () => {
+  const api = await openBookingForm();
+  api.on('put', ORDER_PATH, () => {
+    const order = { ...buildTransportOrder(), quote: buildQuote() };
+    api.on('get', ORDER_PATH, () => ({ order, isEditable: true }));
+    throw new Error('connection reset');
+  });
+  await pressButton('Book transport for €539');
+  expect(screen.getByText('Transport booked for €539')).toBeOnTheScreen();
+});
+
+test('requests a failed quote again when the connection returns', async () => {
+  const api = await openBookingForm(
+    createApi().on('post', '/transport-quotes', () => {
+      throw new Error('connection reset');
+    }),
+  );
+  act(() => setNetworkType('none'));
+  api.on('post', '/transport-quotes', () => buildQuote());
+  act(() => setNetworkType('wifi'));
+  await advanceTime(500);
+  expect(screen.getByRole('button', { name: 'Book transport for €539' })).toBeEnabled();
 });
 
 test('keeps typed text after going back to the calculator', async () => {

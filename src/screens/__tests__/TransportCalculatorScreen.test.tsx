@@ -46,6 +46,13 @@ test('adds the chosen service to the next bid', async () => {
   expect(screen.getByText('€8,854')).toBeVisible();
 });
 
+test('offers no bid on a lot at its bid limit', async () => {
+  const vehicle = buildVehicle({ minimumBidEur: 5050, bidLimitEur: 5000 });
+  await openCalculator(createApi().on('get', '/vehicles/{vehicle_id}', () => vehicle));
+  expect(screen.getByText('Price breakdown')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Bid €/ })).toBeNull();
+});
+
 test('sends one request after a pause in typing, and stores no quote', async () => {
   const api = await openCalculator(createApi(), buildUser());
   for (const text of ['1', '10', '101', '1011']) {

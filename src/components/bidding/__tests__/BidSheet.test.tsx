@@ -46,6 +46,13 @@ test('raises the amount by one increment', async () => {
   expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('€8,201');
 });
 
+test('formats a typed amount when its field loses the focus', async () => {
+  await typeAmount('8250');
+  expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('8250');
+  fireEvent(screen.getByLabelText('Bid amount'), 'blur');
+  expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('€8,250');
+});
+
 test('warns about a large jump without blocking it', async () => {
   await typeAmount('18100');
   expect(screen.getByText(/€10,000 above the minimum bid/)).toBeVisible();
@@ -88,6 +95,14 @@ test('withdraws the confirmation when the price passes the amount', async () => 
   await sendLotUpdate(services, buildVehicle(RAISED_PRICE));
   expect(screen.getByText('The minimum bid is now €8,400.')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Place binding bid/ })).toBeNull();
+});
+
+test('offers only to leave when the lot ends during the confirmation', async () => {
+  const { services } = await renderVehicle();
+  await openBidConfirmation();
+  await sendLotUpdate(services, buildVehicle({ version: 3, status: 'sold' }));
+  expect(screen.getByRole('button', { name: 'Continue with other lots' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Change amount' })).toBeNull();
 });
 
 test('asks for a new confirmation of the new minimum', async () => {
