@@ -196,3 +196,9 @@ async def test_no_response_gives_the_maximum_to_a_rival(factory, buyer, rival):
     paths = [f"/vehicles/{lot_id}", "/vehicles", "/bids", "/bid-summary"]
     responses += [(await rival.get(path)).raise_for_status() for path in paths]
     assert [response.url for response in responses if "9876543" in response.text] == []
+
+
+async def test_repeated_maximum_returns_the_same_state(factory, buyer):
+    path = f"/vehicles/{await factory.create_lot(startPriceEur=8000)}/proxy-bid"
+    first, second = [await buyer.put(path, json={"amountEur": 8000}) for _ in range(2)]
+    assert (second.status_code, second.json()) == (200, first.json())
