@@ -90,7 +90,7 @@ test('a muted announcement raises the unread badge without a push', async ({ pag
 });
 
 for (const type of ['outbid', 'won', 'new_auction', 'saved_search']) {
-  test(`a ${type} push whose target no longer exists says so`, async ({ page }) => {
+  test(`a push of type ${type} says when its target no longer exists`, async ({ page }) => {
     await signInForPush(page, await createBuyer());
     await pressNotification(page, { type, targetId: randomUUID() });
     await expect(findText(page, /no longer/)).toBeVisible();
