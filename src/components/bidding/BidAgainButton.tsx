@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../common/Button';
 
 /** Opens the confirmation of the minimum bid. Renders nothing unless the company is outbid and can bid. */
-export function BidAgainButton({ vehicle }: { vehicle: VehicleCard }) {
+export function BidAgainButton({ vehicle, onPress }: { vehicle: VehicleCard; onPress?: () => void }) {
   const { t } = useTranslation();
   const { formatEur } = useFormatters();
   const dispatch = useAppDispatch();
@@ -18,13 +18,19 @@ export function BidAgainButton({ vehicle }: { vehicle: VehicleCard }) {
   if (lot.bidStatus !== 'outbid' || (blocker && blocker !== 'offline')) {
     return null;
   }
+
+  function openConfirmation(): void {
+    dispatch(bidFlowOpened({ vehicle, amountEur: lot.minimumBidEur }));
+    onPress?.();
+  }
+
   return (
     <Button
       size="small"
       icon={Gavel}
       label={t('bidding.bidAgain', { amount: formatEur(lot.minimumBidEur) })}
       disabled={blocker === 'offline'}
-      onPress={() => dispatch(bidFlowOpened({ vehicle, amountEur: lot.minimumBidEur }))}
+      onPress={openConfirmation}
     />
   );
 }

@@ -95,7 +95,7 @@ export function SavedSearchListItem({ search, onOpenMenu }: Props) {
           </AppText>
         </Row>
         <TextLink
-          label={t('search.showCount', { count: matchCount, number: formatNumber(matchCount) })}
+          label={t('savedSearches.showMatches', { count: matchCount, number: formatNumber(matchCount) })}
           icon={ChevronRight}
           onPress={runSearch}
         />

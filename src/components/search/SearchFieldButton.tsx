@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { SearchParams } from '../../navigation/searchParams';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
 import { searchFieldStyles } from './searchFieldStyles';
@@ -30,12 +29,15 @@ export function SearchFieldButton() {
           {t('search.field.shortPlaceholder')}
         </AppText>
       </Touchable>
-      <IconButton
-        icon={SlidersHorizontal}
-        label={t('search.filters.title')}
-        color="accent"
+      <Touchable
+        aria-label={t('search.filters.title')}
         onPress={() => openSearch('filters')}
-      />
+        style={styles.filterTarget}
+      >
+        <View style={styles.filterCircle}>
+          <Icon icon={SlidersHorizontal} color="textOnFill" />
+        </View>
+      </Touchable>
     </Row>
   );
 }
@@ -47,5 +49,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  filterTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xs },
+  filterCircle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
   },
 });

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ export function CalculatorFooter({ vehicle, hasPrice, onBook }: Props) {
   const disabledReason = getDisabledReason();
   return (
     <ScreenFooter>
-      {disabledReason && <FooterNote text={disabledReason} />}
+      {disabledReason && <FooterNote icon={Info} text={disabledReason} />}
       <Button
         testID="add-transport-button"
         icon={disabledReason ? Lock : Truck}

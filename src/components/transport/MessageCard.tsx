@@ -19,7 +19,7 @@ export function MessageCard({ icon, title, message, children }: Props) {
   return (
     <Card gap="lg" aria-live="polite" style={styles.card}>
       <IconTile icon={icon} tone="neutral" size={54} />
-      <AppText variant="titleMedium" role="heading" align="center">
+      <AppText variant="titleMedium" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -32,4 +32,5 @@ export function MessageCard({ icon, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  title: { maxWidth: 250 },
 });

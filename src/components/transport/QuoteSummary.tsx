@@ -65,6 +65,7 @@ export function QuoteSummary({ vehicle, quote }: { vehicle: VehicleCard; quote: 
           t('transport.distance', { distance: formatKm(quote.distanceKm) }),
         ].join(' · ')}
         value={formatEur(quote.priceEur)}
+        valueVariant="numberMedium"
       />
       {quote.hasFerry && <Footnote icon={Ship} text={t('transport.ferry')} />}
     </>

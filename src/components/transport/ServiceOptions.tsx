@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { TransportOffer, TransportService } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
@@ -20,6 +21,7 @@ interface Props {
 export function ServiceOptions({ offer, value, onChange }: Props) {
   const { t } = useTranslation();
   const { formatEur, formatNumber } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const percent = formatNumber((offer.expressFactor - 1) * 100);
   return (
     <Row role="radiogroup" aria-label={t('transport.calculator.service')} style={styles.options}>
@@ -30,7 +32,12 @@ export function ServiceOptions({ offer, value, onChange }: Props) {
             key={service}
             role="radio"
             aria-checked={isSelected}
-            style={[cardStyles.surface, styles.option, isSelected && styles.selectedOption]}
+            style={[
+              cardStyles.surface,
+              styles.option,
+              isNarrow && styles.narrowOption,
+              isSelected && styles.selectedOption,
+            ]}
             onPress={() => onChange(service)}
           >
             <Row gap="sm">
@@ -60,10 +67,10 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     gap: spacing.xs,
-    paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.md,
+    padding: spacing.lg,
     borderWidth: 2,
   },
+  narrowOption: { paddingHorizontal: spacing.md },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   name: { flex: 1 },
   radio: {

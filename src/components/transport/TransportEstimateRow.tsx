@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
@@ -22,6 +23,7 @@ export function TransportEstimateRow({ vehicle }: { vehicle: VehicleCard }) {
   const { formatEur } = useFormatters();
   const navigation = useNavigation();
   const address = useDeliveryAddress();
+  const isNarrow = useIsNarrowWindow();
   const isOnline = useIsOnline();
   const lot = useLiveLot(vehicle);
   const transport = address && vehicle.transport;
@@ -47,7 +49,7 @@ export function TransportEstimateRow({ vehicle }: { vehicle: VehicleCard }) {
       onPress={() => navigation.navigate('TransportCalculator', { vehicleId: vehicle.id })}
     >
       <Row style={styles.row}>
-        <IconTile icon={Truck} />
+        {!isNarrow && <IconTile icon={Truck} />}
         <Column fill>
           <AppText variant="bodyStrong">{t('transport.estimate.title')}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -71,6 +73,6 @@ export function TransportEstimateRow({ vehicle }: { vehicle: VehicleCard }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, padding: spacing.md },
+  row: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   amounts: { maxWidth: '35%' },
 });

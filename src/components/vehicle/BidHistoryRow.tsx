@@ -56,7 +56,9 @@ export function BidHistoryRow({ entry, lot }: Props) {
           {formatTime(entry.placedAt)}
         </AppText>
       </Column>
-      <AppText variant="numberSmall">{formatEur(entry.amountEur)}</AppText>
+      <AppText variant="numberSmall" style={styles.amount}>
+        {formatEur(entry.amountEur)}
+      </AppText>
     </Row>
   );
 }
@@ -79,5 +81,6 @@ function BidRankBadge({ entry, lot }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: BID_ROW_HEIGHT, paddingVertical: spacing.sm },
+  amount: { marginLeft: spacing.xs },
   bidder: { flexShrink: 1 },
 });
