@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import type { Page } from '@playwright/test';
+import { MAX_TAB_LABEL_FONT_SCALE } from '../../src/constants/theme';
 import type { Credentials } from './backend';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -21,7 +22,7 @@ export const accounts: Record<string, Credentials> = JSON.parse(
 ).users;
 
 /** Runs in the page. A browser has no text size setting, so this scales each text as a phone would. */
-function applyFontScale(fontScale: number): void {
+function applyFontScale({ fontScale, tabLabelScale }: { fontScale: number; tabLabelScale: number }): void {
   document
     .getAnimations()
     .filter(({ id }) => id === 'fontScale')
@@ -32,7 +33,8 @@ function applyFontScale(fontScale: number): void {
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')];
   const keyframes = elements.map(element => {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    return { fontSize: `calc(${fontSize} * ${fontScale})`, lineHeight: `calc(${lineHeight} * ${fontScale})` };
+    const scale = element.closest('[data-testid="tab-bar"]') ? tabLabelScale : fontScale;
+    return { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` };
   });
   elements.forEach((element, index) =>
     element.animate(keyframes[index], { id: 'fontScale', fill: 'forwards' }),
@@ -42,7 +44,10 @@ function applyFontScale(fontScale: number): void {
 async function applyVariant(page: Page, { width, height, language, fontScale }: typeof DEFAULT_VARIANT) {
   await page.setViewportSize({ width, height });
   await page.evaluate(`window.i18next.changeLanguage('${language}').then(() => null)`);
-  await page.evaluate(applyFontScale, fontScale);
+  await page.evaluate(applyFontScale, {
+    fontScale,
+    tabLabelScale: Math.min(fontScale, MAX_TAB_LABEL_FONT_SCALE),
+  });
 }
 
 /**

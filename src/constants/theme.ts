@@ -92,3 +92,5 @@ export const radii = {
 export const sizes = { touchTarget: 44, button: 56, tabBar: 66 } as const;
 
 export const MAX_FONT_SCALE = 1.3;
+/** The five labels of the tab bar share the width of the screen. */
+export const MAX_TAB_LABEL_FONT_SCALE = 1.1;

@@ -12,14 +12,13 @@ import { CountBadge } from '../components/common/CountBadge';
 import { Fade } from '../components/common/Fade';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { colors, MAX_TAB_LABEL_FONT_SCALE, radii, sizes, spacing } from '../constants/theme';
 import { useOutbidCount } from '../hooks/useOutbidCount';
 import type { TabParamList } from './types';
 
 const TAB_ICONS = { Home: House, Auctions: Gavel, Search, Favourites: Heart, Activity: ReceiptText };
 const SEARCH_BUTTON_SIZE = 58;
-// Five labels share the width of the screen.
-const MAX_LABEL_FONT_SCALE = 1.1;
+const FADE_HEIGHT = sizes.tabBar + spacing.md;
 
 interface Props {
   names: (keyof TabParamList)[];
@@ -33,17 +32,24 @@ export function TabBar({ names, selectedIndex, onSelect }: Props) {
   const bottom = Math.max(useSafeAreaInsets().bottom - spacing.md, spacing.lg);
   return (
     <>
-      <Fade edge="bottom" height={bottom + sizes.tabBar + spacing.xxl} />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View style={styles.backdrop}>
+        <View style={styles.fade}>
+          <Fade edge="bottom" height={FADE_HEIGHT} />
+        </View>
+        <View style={[styles.opaqueArea, { height: bottom + spacing.xl }]} />
+      </View>
+      <View role="tablist" testID="tab-bar" style={[styles.bar, { bottom }]}>
         {names.map((name, index) => {
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'accent' : 'textSecondary';
           const label = t(`common.tabs.${name}`);
+          const count = name === 'Activity' ? outbidCount : 0;
           return (
             <Touchable
               key={name}
               role="tab"
               aria-label={label}
+              aria-valuetext={count > 0 ? `${t('common.bidStatus.outbid')}: ${count}` : undefined}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
               style={styles.tab}
@@ -54,11 +60,11 @@ export function TabBar({ names, selectedIndex, onSelect }: Props) {
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_TAB_LABEL_FONT_SCALE}
               >
                 {label}
               </AppText>
-              {name === 'Activity' && <CountBadge count={outbidCount} style={styles.badge} />}
+              <CountBadge count={count} style={styles.badge} />
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
             </Touchable>
           );
@@ -88,6 +94,10 @@ function SearchButton() {
 }
 
 const styles = StyleSheet.create({
+  // Hides the content that scrolls below the floating bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  fade: { height: FADE_HEIGHT },
+  opaqueArea: { backgroundColor: colors.background },
   bar: {
     position: 'absolute',
     left: spacing.lg,

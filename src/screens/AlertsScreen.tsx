@@ -1,21 +1,19 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertListItem } from '../components/alert/AlertListItem';
 import { AlertListSkeleton } from '../components/alert/AlertListSkeleton';
 import { buildAlertRowLayouts } from '../components/alert/alertRowLayouts';
 import { MarkAllReadLink } from '../components/alert/MarkAllReadLink';
-import { Button } from '../components/common/Button';
 import { EmptyListView } from '../components/common/EmptyListView';
 import { StackHeader } from '../components/common/headers';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
+import { SearchVehiclesButton } from '../components/common/SearchVehiclesButton';
 import { useUnreadAlertCount } from '../hooks/useUnreadAlertCount';
-import type { RootScreenProps } from '../navigation/types';
 import { alertsApi } from '../services/api/alertsApi';
 
-export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
+export function AlertsScreen() {
   const { t } = useTranslation();
   const query = alertsApi.useListAlertsInfiniteQuery();
   const unreadCount = useUnreadAlertCount();
@@ -39,11 +37,7 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
         skeleton={<AlertListSkeleton />}
         emptyView={
           <EmptyListView icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyText')}>
-            <Button
-              label={t('common.searchVehicles')}
-              icon={Search}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
-            />
+            <SearchVehiclesButton />
           </EmptyListView>
         }
       />

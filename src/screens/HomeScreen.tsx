@@ -1,20 +1,20 @@
 import Gavel from 'lucide-react-native/icons/gavel';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { AuctionListSkeleton } from '../components/auction/AuctionListSkeleton';
 import { ActiveBidList } from '../components/bidding/ActiveBidList';
 import { Button } from '../components/common/Button';
 import { EmptyListView } from '../components/common/EmptyListView';
 import { ErrorView } from '../components/common/ErrorView';
 import { Screen, ScreenContent } from '../components/common/Screen';
+import { useRefreshControl } from '../components/common/useRefreshControl';
 import { AuctionSections } from '../components/home/AuctionSections';
 import { Greeting } from '../components/home/Greeting';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { HomeSection } from '../components/home/HomeSection';
 import { RecommendationCarousel } from '../components/home/RecommendationCarousel';
 import { RecommendationSkeleton } from '../components/home/RecommendationSkeleton';
-import { colors } from '../constants/theme';
 import { useAuctionSummary } from '../hooks/useAuctionSummary';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../navigation/types';
@@ -32,17 +32,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const recommendations = recommendationsApi.useListRecommendationsQuery();
   const highlights = auctionsApi.useGetAuctionHighlightsQuery();
   const summary = useAuctionSummary();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refetch = () => Promise.all([recommendations.refetch(), highlights.refetch(), summary.refetch()]);
   useRefetchOnFocus(refetch);
 
-  async function refreshScreen(): Promise<void> {
-    setIsRefreshing(true);
+  function refetchWithAlertsAndBids(): Promise<unknown> {
     dispatch(api.util.invalidateTags(['Alerts', 'Bids']));
-    await refetch();
-    setIsRefreshing(false);
+    return refetch();
   }
+  const refreshControl = useRefreshControl(refetchWithAlertsAndBids);
 
   if (!user) {
     return null;
@@ -51,7 +49,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
 
   function renderSections(): ReactElement {
     if ([recommendations, highlights].every(query => query.isError && !query.data)) {
-      return <ErrorView error={highlights.error} onRetry={refreshScreen} />;
+      return <ErrorView error={highlights.error} onRetry={refetchWithAlertsAndBids} />;
     }
     if (recommendations.data?.items.length === 0) {
       return (
@@ -90,16 +88,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   return (
     <Screen>
       <HomeHeader userName={user.name} />
-      <ScreenContent
-        testID="home-content"
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshScreen}
-            tintColor={colors.textSecondary}
-          />
-        }
-      >
+      <ScreenContent testID="home-content" refreshControl={refreshControl}>
         <View>
           <Greeting
             userName={user.name}

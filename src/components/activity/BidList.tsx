@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import Gavel from 'lucide-react-native/icons/gavel';
-import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,10 +6,10 @@ import { spacing } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { biddingApi } from '../../services/api/biddingApi';
 import type { BidActivityItem, BidScope, BidStatusFilter } from '../../services/api/schema';
-import { Button } from '../common/Button';
 import { EmptyListView } from '../common/EmptyListView';
 import { Column } from '../common/layout';
 import { PagedList } from '../common/PagedList';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { UnderlineTabs } from '../common/UnderlineTabs';
 import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { BidListItem } from './BidListItem';
@@ -28,7 +26,6 @@ function renderBid({ item }: { item: BidActivityItem }) {
 /** Without `scope`, the server lists every bid that the user may see. */
 export function BidList({ scope }: { scope?: BidScope }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [tab, setTab] = useState<BidTab>('all');
   const query = biddingApi.useListBidsInfiniteQuery({ scope, status: tab === 'all' ? undefined : tab });
   const { currentData: summary, refetch: refetchSummary } = biddingApi.useGetBidSummaryQuery({ scope });
@@ -73,15 +70,11 @@ export function BidList({ scope }: { scope?: BidScope }) {
           title={t(`activity.empty.${emptyTab}.title`)}
           message={t(`activity.empty.${emptyTab}.message`)}
         >
-          <Button
-            icon={Search}
-            label={t('common.searchVehicles')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
-          />
+          <SearchVehiclesButton />
         </EmptyListView>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.xs, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.lg } });

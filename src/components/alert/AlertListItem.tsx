@@ -14,7 +14,7 @@ import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
 import type { AlertRowLayout } from './alertRowLayouts';
-import { ALERT_ICON_SIZE, AlertTypeIcon } from './AlertTypeIcon';
+import { AlertTypeIcon } from './AlertTypeIcon';
 import { BidAgainRow } from './BidAgainRow';
 
 interface Props extends AlertRowLayout {
@@ -82,10 +82,5 @@ const styles = StyleSheet.create({
   time: { minHeight: 20 },
   unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent },
   body: { fontSize: 13, lineHeight: 18 },
-  actions: {
-    marginTop: -spacing.xs,
-    marginLeft: ALERT_ICON_SIZE + 2 * spacing.lg,
-    marginRight: spacing.lg,
-    marginBottom: spacing.lg,
-  },
+  actions: { marginTop: -spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 });

@@ -4,13 +4,12 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState } from 'react-native';
 import type { PushService } from '../../services/push/types';
 import { useServices } from '../../services/ServicesContext';
 import { requestNotificationPermission } from '../../store/alertThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { Notice } from '../common/Notice';
-import { TextLink } from '../common/TextLink';
 
 type Restriction = 'undetermined' | 'denied' | 'inexact';
 
@@ -59,14 +58,7 @@ export function NotificationPermissionNotice() {
       {...APPEARANCE[restriction]}
       title={t(`alerts.permission.${restriction}.title`)}
       message={t(`alerts.permission.${restriction}.message`)}
-    >
-      <TextLink
-        label={t(`alerts.permission.${restriction}.action`)}
-        onPress={actions[restriction]}
-        style={styles.action}
-      />
-    </Notice>
+      action={{ label: t(`alerts.permission.${restriction}.action`), onPress: actions[restriction] }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { alignSelf: 'flex-start', marginBottom: -8 } });

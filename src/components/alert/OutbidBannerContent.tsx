@@ -79,6 +79,6 @@ export function OutbidBannerContent({ alert }: { alert: AlertResponse }) {
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  photo: { width: 84, height: 64, borderRadius: radii.thumbnail },
+  photo: { width: '25%', aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
   dismiss: { margin: -spacing.md },
 });

@@ -4,7 +4,7 @@ import { getNextChangeAt } from '../../utils/auctions';
 import { CountdownBadge } from '../common/CountdownBadge';
 
 /** Counts down to the start or the close. A closed auction has no countdown. */
-export function AuctionCountdown({ auction, calmTone }: { auction: AuctionCard; calmTone?: Tone }) {
+export function AuctionCountdown({ auction, defaultTone }: { auction: AuctionCard; defaultTone?: Tone }) {
   const targetTime = getNextChangeAt(auction);
   if (!targetTime) {
     return null;
@@ -14,7 +14,7 @@ export function AuctionCountdown({ auction, calmTone }: { auction: AuctionCard; 
       targetTime={targetTime}
       isStart={auction.status === 'upcoming'}
       extensionSec={auction.extensionSec}
-      calmTone={calmTone}
+      defaultTone={defaultTone}
     />
   );
 }

@@ -14,7 +14,7 @@ import { AuctionCaption } from './AuctionCaption';
 import { AuctionCountdown } from './AuctionCountdown';
 import { AuctionStatusBadge } from './AuctionStatusBadge';
 
-export const AUCTION_PHOTO_SIZE = { width: 104, height: 80 };
+export const AUCTION_PHOTO_SIZE = { width: '30%', height: 80 } as const;
 
 export const AuctionListItem = memo(function AuctionListItemView({ auction }: { auction: AuctionCard }) {
   const navigation = useNavigation();
@@ -27,17 +27,17 @@ export const AuctionListItem = memo(function AuctionListItemView({ auction }: { 
     >
       <Row gap="lg">
         <Photo url={auction.photoUrl} style={styles.photo} />
-        <Row fill gap="xxs">
-          <Column fill gap="sm">
-            <AuctionCaption auction={auction} />
-            <Row wrap gap="sm">
+        <Column fill gap="sm">
+          <AuctionCaption auction={auction} />
+          <Row gap="xxs">
+            <Row fill wrap gap="sm">
               {auction.status === 'closed' && <AuctionStatusBadge status="closed" />}
               <AuctionCountdown auction={auction} />
               <BidStatusBadge status={auction.bidStatus} />
             </Row>
-          </Column>
-          <Icon icon={ChevronRight} color="textTertiary" />
-        </Row>
+            <Icon icon={ChevronRight} color="textTertiary" />
+          </Row>
+        </Column>
       </Row>
     </Touchable>
   );

@@ -21,7 +21,7 @@ import { AuctionRules } from './AuctionRules';
 import { BrowseAuctionsButton } from './BrowseAuctionsButton';
 
 // A longer title gets a smaller font, so that the rules and the first lot stay in view.
-const MAX_DISPLAY_TITLE_LENGTH = 28;
+const MAX_DISPLAY_TITLE_LENGTH = 22;
 
 interface Props {
   auction: AuctionDetail;

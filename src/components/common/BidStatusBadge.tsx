@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { BidStatus } from '../../services/api/schema';
 import { Badge } from './Badge';
 
-export const BID_STATUS_STYLES = {
+const BID_STATUS_STYLES = {
   leading: { tone: 'success', icon: ArrowUp },
   outbid: { tone: 'danger', icon: ArrowDown },
   won: { tone: 'success', icon: Trophy },

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -32,6 +32,7 @@ interface Props {
 export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const isVisible = useModalVisibility(isOpen, onClose);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -47,6 +48,8 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={280}
       animationOutTiming={200}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropColor={colors.backdrop}
       backdropOpacity={1}
       backdropTransitionOutTiming={1}

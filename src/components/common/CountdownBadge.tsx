@@ -45,7 +45,8 @@ interface Props {
   /** Counts down to a start, which is never urgent. */
   isStart?: boolean;
   extensionSec?: number;
-  calmTone?: Tone;
+  /** The tone while the end is not near. */
+  defaultTone?: Tone;
 }
 
 /** Offline, a late bid can move the end unnoticed, so the badge names the time and does not count. */
@@ -53,37 +54,40 @@ export function CountdownBadge(props: Props) {
   return useIsOnline() ? <RunningCountdownBadge {...props} /> : <DueTimeBadge {...props} />;
 }
 
-function DueTimeBadge({ targetTime, isStart, calmTone }: Props) {
+function DueTimeBadge({ targetTime, isStart, defaultTone }: Props) {
   const { t } = useTranslation();
   const { formatShortDate, formatTime } = useFormatters();
   const time = moment().isSame(targetTime, 'day') ? formatTime(targetTime) : formatShortDate(targetTime);
   return (
-    <Badge tone={calmTone} label={t(isStart ? 'connection.dueToStart' : 'connection.dueToEnd', { time })} />
+    <Badge
+      tone={defaultTone}
+      label={t(isStart ? 'connection.dueToStart' : 'connection.dueToEnd', { time })}
+    />
   );
 }
 
-function RunningCountdownBadge({ targetTime, isStart, extensionSec = 0, calmTone = 'neutral' }: Props) {
+function RunningCountdownBadge({ targetTime, isStart, extensionSec = 0, defaultTone = 'neutral' }: Props) {
   const { t } = useTranslation();
   const seconds = useServerClock(nowMs => getDisplayedSeconds(targetTime, nowMs));
   const time = formatDuration(t, seconds);
   if (isStart) {
-    return <Badge icon={Clock} tone={calmTone} label={t('common.countdown.startsIn', { time })} />;
+    return <Badge icon={Clock} tone={defaultTone} label={t('common.countdown.startsIn', { time })} />;
   }
   if (seconds === 0) {
-    return <Badge icon={Clock} tone={calmTone} label={t('common.countdown.closing')} />;
+    return <Badge icon={Clock} tone={defaultTone} label={t('common.countdown.closing')} />;
   }
   if (seconds >= SECONDS_SHOWN_BELOW_SEC) {
-    return <Badge isNumeric icon={Clock} tone={calmTone} label={time} />;
+    return <Badge isNumeric icon={Clock} tone={defaultTone} label={time} />;
   }
   return <Badge isNumeric icon={Timer} tone={seconds <= extensionSec ? 'danger' : 'warning'} label={time} />;
 }
 
-export function LotCountdownBadge({ lot, calmTone }: { lot: LotState; calmTone?: Tone }) {
+export function LotCountdownBadge({ lot }: { lot: LotState }) {
   const { t } = useTranslation();
   const phase = useLotPhase(lot);
   const isJustExtended = useIsJustExtended(lot);
   if (phase === 'ended') {
-    return <Badge icon={Clock} tone={calmTone} label={t('common.countdown.ended')} />;
+    return <Badge icon={Clock} label={t('common.countdown.ended')} />;
   }
   if (isJustExtended) {
     return <Badge icon={Timer} tone="danger" label={t('common.countdown.extended')} />;
@@ -94,7 +98,6 @@ export function LotCountdownBadge({ lot, calmTone }: { lot: LotState; calmTone?:
       targetTime={isStart ? lot.startsAt : lot.lotEndsAt}
       isStart={isStart}
       extensionSec={lot.extensionSec}
-      calmTone={calmTone}
     />
   );
 }

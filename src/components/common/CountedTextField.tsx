@@ -22,7 +22,8 @@ export function CountedTextField({ maxCount, hint, error, ...props }: Props) {
   const message = count > maxCount ? t('feedback.tooLong', { count: count - maxCount }) : error;
   return (
     <Column gap="sm">
-      <TextField multiline style={inputStyle} {...props} />
+      <AppText variant="titleSmall">{props.label}</AppText>
+      <TextField multiline isLabelHidden isInvalid={!!message} style={inputStyle} {...props} />
       <Row spread>
         <Column fill>
           {message ? (

@@ -1,16 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { SkeletonBlock } from './Skeleton';
-
-// On a shorter screen the illustration would push the actions out of view.
-const MIN_ILLUSTRATED_HEIGHT = 700;
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface Props {
   icon: LucideIcon;
@@ -22,27 +21,17 @@ interface Props {
 }
 
 export function EmptyListView({ icon, tone = 'accent', title, message, children }: Props) {
-  const { foreground, background } = tones[tone];
-  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
-    <Column gap="md" style={styles.container}>
-      <View aria-hidden style={isIllustrated ? styles.illustration : styles.hidden}>
-        <View style={[cardStyles.surface, styles.rearCard]} />
-        <Row gap="lg" style={[cardStyles.surface, cardStyles.photoPadding]}>
-          <View style={styles.photo}>
-            <Icon icon={CarFront} size={28} color="outline" />
-          </View>
-          <Column gap="md" fill>
-            <SkeletonBlock width="85%" height={9} />
-            <SkeletonBlock width="60%" height={9} />
-            <SkeletonBlock width="40%" height={9} />
-          </Column>
-        </Row>
-        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
-          <Icon icon={icon} size={22} color={foreground} />
-        </View>
+    <Column gap="md" style={[styles.container, isShortScreen && styles.shortContainer]}>
+      <View aria-hidden style={styles.picture}>
+        {isShortScreen ? (
+          <IconTile icon={icon} tone={tone} size={48} />
+        ) : (
+          <Illustration icon={icon} tone={tone} />
+        )}
       </View>
-      <AppText variant="titleLarge" role="heading" align="center">
+      <AppText variant={isShortScreen ? 'titleMedium' : 'titleLarge'} role="heading" align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -55,10 +44,33 @@ export function EmptyListView({ icon, tone = 'accent', title, message, children 
   );
 }
 
+function Illustration({ icon, tone }: { icon: LucideIcon; tone: Tone }) {
+  const { foreground, background } = tones[tone];
+  return (
+    <View style={styles.illustration}>
+      <View style={[cardStyles.surface, styles.rearCard]} />
+      <Row gap="lg" style={[cardStyles.surface, cardStyles.photoPadding]}>
+        <View style={styles.photo}>
+          <Icon icon={CarFront} size={28} color="outline" />
+        </View>
+        <Column gap="md" fill>
+          <SkeletonBlock width="85%" height={9} />
+          <SkeletonBlock width="60%" height={9} />
+          <SkeletonBlock width="40%" height={9} />
+        </Column>
+      </Row>
+      <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
+        <Icon icon={icon} size={22} color={foreground} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
-  hidden: { display: 'none' },
-  illustration: { alignSelf: 'center', width: 236, marginVertical: spacing.xxl },
+  shortContainer: { padding: spacing.md },
+  picture: { alignItems: 'center' },
+  illustration: { width: 236, marginVertical: spacing.xxl },
   rearCard: {
     position: 'absolute',
     top: -14,
@@ -84,5 +96,5 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: colors.background,
   },
-  actions: { marginTop: spacing.xl },
+  actions: { marginTop: spacing.lg },
 });

@@ -9,7 +9,7 @@ export function FooterNote({ text, icon }: { text: string; icon?: LucideIcon }) 
   return (
     <Row gap="sm" style={styles.note}>
       {icon && <Icon icon={icon} size={14} color="textSecondary" />}
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align={icon ? undefined : 'center'}>
         {text}
       </AppText>
     </Row>

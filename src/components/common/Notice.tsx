@@ -6,16 +6,18 @@ import { colors, radii, spacing, tones, type Tone } from '../../constants/theme'
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { TextLink } from './TextLink';
 
 interface Props {
   tone: Tone;
   title?: string;
   message: string;
   icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, message, icon = CircleAlert, children }: Props) {
+export function Notice({ tone, title, message, icon = CircleAlert, action, children }: Props) {
   const { foreground, background } = tones[tone];
   return (
     <Row
@@ -32,6 +34,7 @@ export function Notice({ tone, title, message, icon = CircleAlert, children }: P
           </AppText>
         )}
         <AppText>{message}</AppText>
+        {action && <TextLink label={action.label} onPress={() => action.onPress()} style={styles.action} />}
         {children}
       </Column>
     </Row>
@@ -40,4 +43,5 @@ export function Notice({ tone, title, message, icon = CircleAlert, children }: P
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: spacing.lg, borderRadius: radii.button },
+  action: { alignSelf: 'flex-start', marginBottom: -spacing.md },
 });

@@ -1,14 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import uniqBy from 'lodash-es/uniqBy';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useHeldDuringTouch } from '../../hooks/useHeldDuringTouch';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import type { Page } from '../../services/api/api';
 import { ErrorView } from './ErrorView';
 import { TextLink } from './TextLink';
+import { useRefreshControl } from './useRefreshControl';
 
 /** The result of an RTK Query infinite-query hook. */
 export interface PagedQuery<Item> {
@@ -43,7 +44,7 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() => query.refetch({ refetchCachedPages: false }));
   const { error, isFetching, hasNextPage } = query;
   const [currentData, touchHandlers] = useHeldDuringTouch(query.currentData);
 
@@ -55,12 +56,6 @@ export function PagedList<Item extends { id: string }>({
     );
     return filterItem ? loadedItems.filter(filterItem) : loadedItems;
   }, [currentData, filterItem]);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch({ refetchCachedPages: false });
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (hasNextPage && !isFetching) {
@@ -103,10 +98,8 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.textSecondary} />
-      }
-      contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom }}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       {...touchHandlers}
       {...props}
     />
@@ -118,6 +111,8 @@ function Separator() {
 }
 
 const styles = StyleSheet.create({
+  // Grows, so that the empty and error views are centred.
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl },
   separator: { height: spacing.md },
   spinner: { padding: spacing.xl },
 });

@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, options.length === 2 && styles.half, isSelected && styles.selected]}
           >
             <AppText variant="bodyStrong" color={color} align="center">
               {option.label}
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderRadius: radii.thumbnail,
   },
+  // Three equal segments would be too narrow for long labels.
+  half: { flexBasis: 0 },
   selected: { backgroundColor: colors.textPrimary },
 });

@@ -32,5 +32,5 @@ export function SkeletonBlock({ width = '100%', height }: { width?: DimensionVal
 
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
-  block: { borderRadius: radii.thumbnail, backgroundColor: colors.surfaceRaised },
+  block: { borderRadius: radii.thumbnail, backgroundColor: colors.controlBackground },
 });

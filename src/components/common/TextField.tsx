@@ -12,6 +12,8 @@ interface Props extends TextInputProps {
   /** Leaves the label to screen readers, for a field under its own heading. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field without a message, for a parent that shows its own. */
+  isInvalid?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -21,6 +23,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isInvalid = !!error,
   icon,
   trailing,
   style,
@@ -36,7 +39,7 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <Row style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <Row style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon icon={icon} color="textTertiary" />}
         <TextInput
           aria-label={label}
@@ -81,5 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     color: colors.textPrimary,
   },
-  multiline: { minHeight: 128, paddingVertical: spacing.lg, textAlignVertical: 'top' },
+  multiline: { minHeight: 128, paddingRight: 10, paddingVertical: spacing.lg, textAlignVertical: 'top' },
 });

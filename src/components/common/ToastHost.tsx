@@ -11,11 +11,17 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 
 const TOAST_DURATION_MS = 3000;
+const TAB_BAR_CLEARANCE = sizes.tabBar + 2 * spacing.xxl;
 
 export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
-  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.xl;
+  const insets = useSafeAreaInsets();
+  // An outbid banner occupies the top of the screen.
+  const hasBanner = useAppSelector(state => state.alerts.bannerQueue.length > 0);
+  const position = hasBanner
+    ? { bottom: insets.bottom + TAB_BAR_CLEARANCE }
+    : { top: insets.top + sizes.touchTarget + spacing.xl };
 
   useEffect(() => {
     if (!toast) {
@@ -30,7 +36,7 @@ export function ToastHost() {
     return null;
   }
   return (
-    <Row gap="lg" role="status" style={[styles.toast, { top, backgroundColor: colors[toast.tone] }]}>
+    <Row gap="lg" role="status" style={[styles.toast, position, { backgroundColor: colors[toast.tone] }]}>
       <Icon icon={toast.tone === 'success' ? CircleCheck : CircleAlert} size={24} color="textOnFill" />
       <Column fill>
         <AppText variant="bodyStrong" color="textOnFill">

@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { LotState, VehicleCard } from '../../services/api/schema';
@@ -39,8 +39,8 @@ function PurchaseRow({ lot }: { lot: LotState }) {
   const { formatEur } = useFormatters();
   const navigation = useNavigation();
   return (
-    <Row spread style={styles.row}>
-      <Row>
+    <Row spread wrap style={styles.row}>
+      <Row style={styles.price}>
         <AppText variant="numberMedium">{formatEur(getPriceEur(lot))}</AppText>
         <BidStatusBadge status="won" />
       </Row>
@@ -73,4 +73,7 @@ function UnavailableRow({ vehicle }: { vehicle: VehicleCard }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, rowGap: 0 },
+  price: { minHeight: sizes.touchTarget },
+});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Heart from 'lucide-react-native/icons/heart';
 import MoveLeft from 'lucide-react-native/icons/move-left';
-import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,11 +9,11 @@ import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { VehicleCard } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { EmptyListView } from '../common/EmptyListView';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { PagedList } from '../common/PagedList';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { TextLink } from '../common/TextLink';
 import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { FavouriteListItem } from './FavouriteListItem';
@@ -52,11 +51,7 @@ function NoFavouritesView() {
       title={t('favourites.emptyTitle')}
       message={t('favourites.emptyText')}
     >
-      <Button
-        icon={Search}
-        label={t('common.searchVehicles')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
-      />
+      <SearchVehiclesButton />
       <TextLink
         icon={ChevronRight}
         label={t('favourites.browseAuctions')}

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import type { VehicleCard } from '../../services/api/schema';
 import { selectIsFavourite } from '../../store/favouritesSlice';
@@ -14,6 +16,7 @@ import { Row } from '../common/layout';
 import { TextLink } from '../common/TextLink';
 
 const UNDO_TIMEOUT_MS = 8000;
+const SCREEN_READER_UNDO_TIMEOUT_MS = 30_000;
 
 export function UndoRemovalBar({ vehicle, onDismiss }: { vehicle: VehicleCard; onDismiss: () => void }) {
   const { t } = useTranslation();
@@ -23,16 +26,20 @@ export function UndoRemovalBar({ vehicle, onDismiss }: { vehicle: VehicleCard; o
   // True after an undo, and after a failed removal.
   const isRestored = useAppSelector(state => selectIsFavourite(state, vehicle));
   const message = t('favourites.removed', { name: getVehicleName(vehicle) });
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  useAnnouncement(message);
 
   useEffect(() => {
     if (isRestored) {
       onDismiss();
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(message);
-    const timerId = setTimeout(onDismiss, UNDO_TIMEOUT_MS);
+    const timerId = setTimeout(
+      onDismiss,
+      isScreenReaderEnabled ? SCREEN_READER_UNDO_TIMEOUT_MS : UNDO_TIMEOUT_MS,
+    );
     return () => clearTimeout(timerId);
-  }, [isRestored, message, onDismiss]);
+  }, [isRestored, isScreenReaderEnabled, onDismiss]);
 
   return (
     <Row spread gap="lg" style={[styles.bar, { bottom }]}>

@@ -23,7 +23,7 @@ export function AuctionCarouselCard({ auction }: { auction: AuctionCard }) {
         <AuctionCaption auction={auction} />
       </View>
       <Row wrap spread gap="xs" style={styles.badges}>
-        <AuctionCountdown auction={auction} calmTone="overlay" />
+        <AuctionCountdown auction={auction} defaultTone="overlay" />
         <BidStatusBadge status={auction.bidStatus} />
       </Row>
     </Touchable>

@@ -12,7 +12,7 @@ interface Props<Item> {
   onIndexChange?: (index: number) => void;
 }
 
-/** Cards that snap into place. It runs to the screen's edges from inside the screen margin. */
+/** A list that snaps to each card. It extends to the screen's edges from inside the screen margin. */
 export function Carousel<Item extends { id: string }>({
   items,
   cardWidth,
