@@ -1,8 +1,7 @@
 import { ClaimForm } from '../components/claim/ClaimForm';
 import { ClaimFormHeader } from '../components/claim/ClaimFormHeader';
-import { ErrorView } from '../components/common/ErrorView';
 import { Screen } from '../components/common/Screen';
-import { PurchaseSkeleton } from '../components/purchase/PurchaseSkeleton';
+import { PurchasePlaceholder } from '../components/purchase/PurchasePlaceholder';
 import type { RootScreenProps } from '../navigation/types';
 import { purchasesApi } from '../services/api/purchasesApi';
 
@@ -13,7 +12,7 @@ export function ClaimFormScreen({ route }: RootScreenProps<'ClaimForm'>) {
     isError,
     refetch,
   } = purchasesApi.useGetPurchaseQuery(route.params.purchaseId);
-  const placeholder = isError ? <ErrorView error={error} onRetry={refetch} /> : <PurchaseSkeleton />;
+  const placeholder = <PurchasePlaceholder error={isError ? error : undefined} onRetry={refetch} />;
   return (
     <Screen>
       <ClaimFormHeader deadline={purchase?.claimDeadline} />

@@ -1,17 +1,16 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { ClaimActionBar } from '../components/claim/ClaimActionBar';
+import { StyleSheet, View } from 'react-native';
+import { ClaimAction } from '../components/claim/ClaimAction';
 import { ClaimList } from '../components/claim/ClaimList';
-import { ErrorView } from '../components/common/ErrorView';
 import { StackHeader } from '../components/common/headers';
-import { Screen, ScreenContent } from '../components/common/Screen';
+import { Screen, ScreenContent, ScreenFooter } from '../components/common/Screen';
+import { useRefreshControl } from '../components/common/useRefreshControl';
 import { InvoiceCard } from '../components/purchase/InvoiceCard';
 import { PurchaseOverviewCard } from '../components/purchase/PurchaseOverviewCard';
-import { PurchaseSkeleton } from '../components/purchase/PurchaseSkeleton';
+import { PurchasePlaceholder } from '../components/purchase/PurchasePlaceholder';
 import { PurchaseStatusBadge } from '../components/purchase/PurchaseStatusBadge';
 import { TransportBookingCard } from '../components/transport/TransportBookingCard';
-import { colors } from '../constants/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { RootScreenProps } from '../navigation/types';
@@ -23,7 +22,6 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
   const { purchaseId } = route.params;
   const { refetch: refetchPurchase, ...purchaseQuery } = purchasesApi.useGetPurchaseQuery(purchaseId);
   const { refetch: refetchClaims, ...claimsQuery } = purchasesApi.useListClaimsQuery(purchaseId);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const purchase = purchaseQuery.currentData;
 
   const refetch = useCallback(
@@ -31,22 +29,16 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
     [refetchPurchase, refetchClaims],
   );
   useRefetchOnFocus(refetch);
-
-  async function refreshScreen(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(refetch);
 
   if (!purchase) {
     return (
       <Screen>
         <StackHeader title={t('purchases.detailTitle')} />
-        {purchaseQuery.isError ? (
-          <ErrorView error={purchaseQuery.error} onRetry={refetch} />
-        ) : (
-          <PurchaseSkeleton />
-        )}
+        <PurchasePlaceholder
+          error={purchaseQuery.isError ? purchaseQuery.error : undefined}
+          onRetry={refetch}
+        />
       </Screen>
     );
   }
@@ -55,10 +47,8 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
     lotNumber: purchase.vehicle.lotNumber,
     date: formatShortDate(purchase.wonAt),
   });
-  const claimList = (
-    <ClaimList claims={claimsQuery.currentData?.items} error={claimsQuery.error} onRetry={refetchClaims} />
-  );
-  const hasOpenClaim = purchase.status === 'claim_open';
+  // In any other status the action is disabled, and a footer would only cover the transport booking.
+  const isClaimActionFixed = purchase.status === 'delivered';
   return (
     <Screen>
       <StackHeader title={t('purchases.detailTitle')} subtitle={subtitle}>
@@ -66,22 +56,22 @@ export function PurchaseDetailScreen({ route }: RootScreenProps<'PurchaseDetail'
           <PurchaseStatusBadge status={purchase.status} />
         </View>
       </StackHeader>
-      <ScreenContent
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshScreen}
-            tintColor={colors.textSecondary}
-          />
-        }
-      >
+      <ScreenContent refreshControl={refreshControl}>
         <PurchaseOverviewCard purchase={purchase} />
-        {hasOpenClaim && claimList}
+        <ClaimList
+          claims={claimsQuery.currentData?.items}
+          error={claimsQuery.error}
+          onRetry={refetchClaims}
+        />
         <InvoiceCard purchase={purchase} />
         <TransportBookingCard purchase={purchase} />
-        {!hasOpenClaim && claimList}
+        {!isClaimActionFixed && <ClaimAction purchase={purchase} />}
       </ScreenContent>
-      <ClaimActionBar purchase={purchase} />
+      {isClaimActionFixed && (
+        <ScreenFooter>
+          <ClaimAction purchase={purchase} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,6 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { Photo } from '../common/Photo';
-import { TextLink } from '../common/TextLink';
 import { Touchable, type TouchableProps } from '../common/Touchable';
 import { CameraModal } from './CameraModal';
 import { PhotoGrid, tileStyles } from './PhotoGrid';
@@ -35,6 +34,7 @@ export function ClaimPhotoField({ photos, refusedIndex, isDisabled, onAdd, onRem
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [sourceError, setSourceError] = useState<SourceError>();
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
+  const settingsAction = { label: t('claims.openSettings'), onPress: () => Linking.openSettings() };
 
   async function openCamera(): Promise<void> {
     Keyboard.dismiss();
@@ -54,7 +54,7 @@ export function ClaimPhotoField({ photos, refusedIndex, isDisabled, onAdd, onRem
   return (
     <Column gap="md">
       <Row spread>
-        <AppText variant="label" color="textSecondary" role="heading">
+        <AppText variant="titleSmall" role="heading">
           {t('claims.photos')}
         </AppText>
         <AppText
@@ -63,15 +63,11 @@ export function ClaimPhotoField({ photos, refusedIndex, isDisabled, onAdd, onRem
         >{`${photos.length} / ${MAX_PHOTO_COUNT}`}</AppText>
       </Row>
       {sourceError && (
-        <Notice tone="warning" message={t(`claims.${sourceError}`)}>
-          {sourceError.endsWith('denied') && (
-            <TextLink
-              label={t('claims.openSettings')}
-              onPress={() => Linking.openSettings()}
-              style={styles.link}
-            />
-          )}
-        </Notice>
+        <Notice
+          tone="warning"
+          message={t(`claims.${sourceError}`)}
+          action={sourceError.endsWith('denied') ? settingsAction : undefined}
+        />
       )}
       <PhotoGrid>
         {photos.map((photo, index) => (
@@ -131,7 +127,6 @@ function SourceTile({ icon, label, ...props }: TouchableProps & { icon: LucideIc
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start' },
   refused: { borderWidth: 3, borderColor: colors.danger },
   removeButton: {
     position: 'absolute',

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { purchasesApi } from '../../services/api/purchasesApi';
-import { Button } from '../common/Button';
 import { EmptyListView } from '../common/EmptyListView';
 import { PagedList } from '../common/PagedList';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { PurchaseListItem } from './PurchaseListItem';
 import { PurchaseTotals } from './PurchaseTotals';
 
 export function PurchaseList() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { refetch: refetchList, ...query } = purchasesApi.useListPurchasesInfiniteQuery();
   const { refetch: refetchSummary, data: summary } = purchasesApi.useGetPurchaseSummaryQuery();
   const refetch = useCallback(
@@ -29,10 +27,7 @@ export function PurchaseList() {
       skeleton={<VehicleListSkeleton />}
       emptyView={
         <EmptyListView icon={Trophy} title={t('purchases.emptyTitle')} message={t('purchases.emptyText')}>
-          <Button
-            label={t('common.searchVehicles')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
-          />
+          <SearchVehiclesButton />
         </EmptyListView>
       }
     />

@@ -51,5 +51,5 @@ export function PurchaseOverviewCard({ purchase }: { purchase: PurchaseResponse 
 
 const styles = StyleSheet.create({
   vehicle: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  photo: { width: '47%', aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
+  photo: { width: '44%', aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
 });

@@ -59,10 +59,10 @@ export function PurchaseProgress({ purchase }: { purchase: PurchaseResponse }) {
               </View>
               {renderLine(index + 1)}
             </Row>
-            <AppText variant="captionStrong" color={LABEL_COLORS[state]} align="center">
+            <AppText variant="captionSmall" color={LABEL_COLORS[state]} align="center">
               {label}
             </AppText>
-            <AppText variant="numberCaption" color="textTertiary" align="center">
+            <AppText variant="captionSmall" color="textTertiary" align="center">
               {date ?? '–'}
             </AppText>
           </Column>
@@ -75,7 +75,7 @@ export function PurchaseProgress({ purchase }: { purchase: PurchaseResponse }) {
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: 14 },
   // Starts from the label's width, so that a long word is not broken.
-  step: { flexGrow: 1, flexShrink: 1, minWidth: 76 },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
   markerRow: { gap: 0, marginBottom: spacing.xs },
   line: { flex: 1, height: 2 },
   track: { backgroundColor: colors.borderStrong },

@@ -1,35 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { PurchaseSummary } from '../../services/api/schema';
+import { ActivityTotal } from '../activity/ActivityTotal';
 import { AppText } from '../common/AppText';
-import { Column, Row } from '../common/layout';
 
 export function PurchaseTotals({ summary }: { summary: PurchaseSummary }) {
   const { t } = useTranslation();
-  const { formatEur } = useFormatters();
   const count = summary.awaitingPaymentCount;
   return (
-    <Row spread style={styles.totals}>
-      <Column fill gap="xxs">
-        <AppText variant="overline" color="textTertiary">
-          {t('purchases.status.awaiting_payment')}
-        </AppText>
-        <AppText variant="numberLarge">{formatEur(summary.awaitingPaymentEur)}</AppText>
-      </Column>
-      <Column>
-        <AppText variant="label" align="right">
-          {t('purchases.purchaseCount', { count: summary.purchaseCount })}
-        </AppText>
-        <AppText variant="caption" color="textTertiary" align="right">
+    <View style={styles.header}>
+      <ActivityTotal
+        label={t('purchases.status.awaiting_payment')}
+        amountEur={summary.awaitingPaymentEur}
+        countText={t('purchases.purchaseCount', { count: summary.purchaseCount })}
+      >
+        <AppText variant="caption" color="textSecondary" align="right">
           {count > 0 ? t('purchases.unpaidCount', { count }) : t('purchases.allPaid')}
         </AppText>
-      </Column>
-    </Row>
+      </ActivityTotal>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  totals: { paddingHorizontal: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.lg } });

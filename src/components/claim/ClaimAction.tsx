@@ -8,11 +8,11 @@ import type { PurchaseResponse } from '../../services/api/schema';
 import { selectClaimDraft } from '../../store/claimDraftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
-import { ScreenFooter } from '../common/Screen';
+import { Column } from '../common/layout';
 import { FooterNote } from '../common/FooterNote';
 import { useClaimRestriction } from './useClaimRestriction';
 
-export function ClaimActionBar({ purchase }: { purchase: PurchaseResponse }) {
+export function ClaimAction({ purchase }: { purchase: PurchaseResponse }) {
   const { t } = useTranslation();
   const { formatLongDate, formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ export function ClaimActionBar({ purchase }: { purchase: PurchaseResponse }) {
     unavailableReason ??
     (deadline && t('claims.availableUntil', { date: formatLongDate(deadline), time: formatTime(deadline) }));
   return (
-    <ScreenFooter>
+    <Column gap="md">
       {note && <FooterNote icon={Clock} text={note} />}
       <Button
         testID="report-claim"
@@ -34,6 +34,6 @@ export function ClaimActionBar({ purchase }: { purchase: PurchaseResponse }) {
         disabled={!!unavailableReason}
         onPress={() => navigation.navigate('ClaimForm', { purchaseId: purchase.id })}
       />
-    </ScreenFooter>
+    </Column>
   );
 }
