@@ -1,11 +1,15 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
 import { CountedTextField } from '../components/common/CountedTextField';
 import { FooterNote } from '../components/common/FooterNote';
 import { StackHeader } from '../components/common/headers';
+import { IconTile } from '../components/common/IconTile';
+import { Row } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent, ScreenFooter } from '../components/common/Screen';
 import { DiscardFeedbackSheet } from '../components/feedback/DiscardFeedbackSheet';
@@ -51,7 +55,12 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
     <Screen>
       <StackHeader title={t('feedback.title')} />
       <ScreenContent keyboardDismissMode="on-drag">
-        <AppText color="textSecondary">{t('feedback.intro', { email })}</AppText>
+        <Card>
+          <Row gap="lg">
+            <IconTile icon={MessagesSquare} size={44} />
+            <AppText color="textSecondary">{t('feedback.intro', { email })}</AppText>
+          </Row>
+        </Card>
         <CountedTextField
           label={t('feedback.message')}
           placeholder={t('feedback.placeholder')}

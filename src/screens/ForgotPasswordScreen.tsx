@@ -4,6 +4,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
+import { AuthHero } from '../components/auth/AuthHero';
 import { EmailField } from '../components/auth/EmailField';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -13,7 +14,9 @@ import { Column } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
+import { useIsShortScreen } from '../components/common/useIsShortScreen';
 import { spacing } from '../constants/theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { getErrorMessage } from '../i18n/labels';
 import { getActiveLanguage } from '../i18n/languages';
 import { getApiError } from '../services/api/errors';
@@ -26,12 +29,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** Sign-in shows this in its own place, outside the navigator. */
+/** `SignInScreen` renders this instead of its form, outside the navigator. */
 export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   const { t } = useTranslation();
   const [requestReset, { error, isLoading, isSuccess, reset }] =
     passwordResetApi.useRequestPasswordResetMutation();
   const [isValidationShown, setIsValidationShown] = useState(false);
+  const isShortScreen = useIsShortScreen();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const errorMessage =
     getApiError(error).code === 'rate_limited' ? t('auth.reset.rateLimited') : getErrorMessage(error);
 
@@ -51,9 +56,11 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   }
 
   return (
-    <Screen>
-      <ScreenContent contentContainerStyle={styles.content}>
-        <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
+    <Screen isEdgeToEdge>
+      <ScreenContent bounces={false} contentContainerStyle={styles.content}>
+        <AuthHero isPhotoShown={!isShortScreen && !isKeyboardVisible}>
+          <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
+        </AuthHero>
         <IconTile icon={isSuccess ? MailCheck : KeyRound} tone={isSuccess ? 'success' : 'accent'} size={56} />
         <Column gap="sm" aria-live="polite">
           <AppText variant="display" role="heading">
@@ -64,7 +71,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
           </AppText>
         </Column>
         {isSuccess ? (
-          <Column gap="md">
+          <Column gap="md" style={styles.actions}>
             <Button label={t('auth.reset.backToSignIn')} onPress={onClose} />
             <TextLink label={t('auth.reset.resend')} onPress={reset} />
           </Column>
@@ -84,6 +91,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
               label={t('auth.reset.submit')}
               isLoading={isLoading}
               onPress={submitForm}
+              style={styles.actions}
             />
           </>
         )}
@@ -94,4 +102,5 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xxl, gap: spacing.xl },
+  actions: { marginTop: 'auto' },
 });

@@ -1,14 +1,16 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import { AuthHero } from '../components/auth/AuthHero';
+import { Logo } from '../components/auth/Logo';
 import { SignInForm } from '../components/auth/SignInForm';
-import { SignInHero } from '../components/auth/SignInHero';
 import { AppText } from '../components/common/AppText';
 import { Column, Row } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
+import { useIsShortScreen } from '../components/common/useIsShortScreen';
 import { spacing } from '../constants/theme';
 import { getErrorMessage } from '../i18n/labels';
 import { authApi } from '../services/api/authApi';
@@ -19,14 +21,11 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sessionStarted } from '../store/sessionSlice';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 
-// Below this window height, the headline shrinks so that the button shows without scrolling.
-const COMPACT_HEIGHT = 720;
-
 export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { websiteUrl } = useServices();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const { user, interruptionCode } = useAppSelector(state => state.session);
   const [signIn, { error, isLoading, reset }] = authApi.useSignInMutation();
   const [email, setEmail] = useState(user?.email ?? '');
@@ -54,15 +53,17 @@ export function SignInScreen() {
   return (
     <Screen isEdgeToEdge>
       <ScreenContent bounces={false} contentContainerStyle={styles.content}>
-        <SignInHero />
+        <AuthHero isPhotoShown={!(isShortScreen && noticeCode)}>
+          <Logo />
+        </AuthHero>
         {noticeCode ? (
           <SignInNotice code={noticeCode} />
         ) : (
           <Column gap="sm">
-            <AppText variant={isCompact ? 'titleLarge' : 'display'} role="heading">
+            <AppText variant={isShortScreen ? 'titleLarge' : 'display'} role="heading">
               {t('auth.headline')}
             </AppText>
-            {!isCompact && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
+            {!isShortScreen && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
           </Column>
         )}
         <SignInForm

@@ -15,18 +15,18 @@ export function AccountCard({ user }: { user: UserResponse }) {
     <Card isFlush>
       <Row gap="lg" style={styles.row}>
         <Avatar name={user.name} />
-        <Column fill>
-          <Row wrap spread gap="xs">
+        <Row fill wrap spread gap="xs">
+          <Column style={styles.identity}>
             <AppText variant="titleSmall">{user.name}</AppText>
-            {user.isAdmin && <Badge tone="accent" icon={Shield} label={t('profile.admin')} />}
-          </Row>
-          <AppText variant="caption" color="textSecondary">
-            {user.email}
-          </AppText>
-        </Column>
+            <AppText variant="caption" color="textSecondary">
+              {user.email}
+            </AppText>
+          </Column>
+          {user.isAdmin && <Badge tone="accent" icon={Shield} label={t('profile.admin')} />}
+        </Row>
       </Row>
       <Divider />
-      <Row wrap spread gap="xs" style={styles.row}>
+      <Row wrap spread style={[styles.row, styles.company]}>
         <AppText variant="label">{user.companyName}</AppText>
         <AppText selectable variant="numberCaption" color="textSecondary">
           {t('profile.vatNumber', { number: user.companyVatNumber })}
@@ -36,4 +36,8 @@ export function AccountCard({ user }: { user: UserResponse }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: spacing.lg },
+  identity: { flexShrink: 1 },
+  company: { columnGap: spacing.lg, rowGap: spacing.xxs },
+});

@@ -2,6 +2,7 @@ import isEqual from 'lodash-es/isEqual';
 import union from 'lodash-es/union';
 import xor from 'lodash-es/xor';
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -81,7 +82,7 @@ export function PreferenceSheet({
             aria-label={formatOption(value)}
             isSelected={values.includes(value)}
             leading={renderIcon?.(value)}
-            trailing={values.includes(value) && <Icon icon={Check} size={14} color="accent" />}
+            trailing={<SelectionIcon isSelected={values.includes(value)} />}
             onPress={() => setDraftValues(xor(values, [value]))}
           />
         ))}
@@ -89,6 +90,11 @@ export function PreferenceSheet({
       {children}
     </BottomSheet>
   );
+}
+
+/** Both states have an icon, so that a press does not change the chip's width and move the others. */
+function SelectionIcon({ isSelected }: { isSelected: boolean }) {
+  return <Icon icon={isSelected ? Check : Plus} size={14} color={isSelected ? 'accent' : 'textTertiary'} />;
 }
 
 const styles = StyleSheet.create({ options: { columnGap: spacing.sm, rowGap: 0 } });

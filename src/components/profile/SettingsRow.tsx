@@ -12,39 +12,49 @@ interface RowProps {
   icon: LucideIcon;
   label: string;
   isDestructive?: boolean;
+  /** Shown beside the label, or below it when both do not fit. */
+  detail?: ReactNode;
   /** Shown at the trailing edge. */
   children?: ReactNode;
 }
 
-export function SettingsRow({ icon, label, isDestructive, children }: RowProps) {
+export function SettingsRow({ icon, label, isDestructive, detail, children }: RowProps) {
   return (
     <Row gap="lg" style={styles.row}>
       <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
-      <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'} style={styles.label}>
-        {label}
-      </AppText>
+      <Row fill wrap spread style={styles.text}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
+          {label}
+        </AppText>
+        {detail}
+      </Row>
       {children}
     </Row>
   );
 }
 
-interface LinkProps extends RowProps, Pick<TouchableProps, 'onPress' | 'disabled' | 'testID'> {
+interface LinkProps
+  extends Pick<RowProps, 'icon' | 'label'>, Pick<TouchableProps, 'onPress' | 'disabled' | 'testID'> {
   value?: string;
+  /** Precedes `value`. */
+  children?: ReactNode;
 }
 
 export function SettingsLink({ icon, label, value, children, ...props }: LinkProps) {
+  const detail = (
+    <Row gap="xs" style={styles.detail}>
+      {children}
+      {value && (
+        <AppText variant="label" color="textSecondary">
+          {value}
+        </AppText>
+      )}
+    </Row>
+  );
   return (
     <Touchable style={props.disabled && styles.disabled} {...props}>
-      <SettingsRow icon={icon} label={label}>
-        <Row gap="xs" style={styles.value}>
-          {children}
-          {value && (
-            <AppText variant="label" color="textSecondary" align="right">
-              {value}
-            </AppText>
-          )}
-          <Icon icon={ChevronRight} color="textTertiary" />
-        </Row>
+      <SettingsRow icon={icon} label={label} detail={detail}>
+        <Icon icon={ChevronRight} color="textTertiary" />
       </SettingsRow>
     </Touchable>
   );
@@ -52,7 +62,7 @@ export function SettingsLink({ icon, label, value, children, ...props }: LinkPro
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingLeft: 14, paddingRight: spacing.lg },
-  label: { flexGrow: 1, paddingVertical: spacing.sm },
-  value: { flexShrink: 1, paddingVertical: spacing.sm },
+  text: { rowGap: 0, paddingVertical: spacing.sm, marginRight: -spacing.sm },
+  detail: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });
