@@ -37,7 +37,7 @@ SELECT_FUTURE_REMINDERS = text("""
     FROM vehicles AS lot
     WHERE id IN (
         SELECT vehicle_id FROM bids
-        WHERE company_id = :company_id AND user_id = :user_id AND state <> 'rejected'
+        WHERE company_id = :company_id AND user_id = :user_id AND state IN ('leading', 'outbid')
         UNION
         SELECT vehicle_id FROM favourites WHERE user_id = :user_id
     )

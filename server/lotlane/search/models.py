@@ -56,7 +56,7 @@ class ClosedLot(SearchableLot, Base):
     """Sold, unsold and withdrawn lots, kept apart so that the default search never reads them."""
 
     __tablename__ = "closed_lots"
-    __table_args__ = (Index(None, "lot_ends_at", "id"),)
+    __table_args__ = (Index(None, "lot_ends_at", "id"), Index(None, "make_key", "model_key"))
 
 
 class UnmatchedLot(Base):
