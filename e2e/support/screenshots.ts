@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import type { Page } from '@playwright/test';
-import { MAX_TAB_LABEL_FONT_SCALE } from '../../src/constants/theme';
 import type { Credentials } from './backend';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SETTLE_DELAY_MS = 400;
+// The limit in `src/constants/theme.ts`, which these ES modules cannot import.
+const MAX_TAB_LABEL_FONT_SCALE = 1.1;
 
 const DEFAULT_VARIANT = { width: 390, height: 844, language: 'en', fontScale: 1 };
 const VARIANTS = [
