@@ -16,7 +16,7 @@ test('offline vehicle', async ({ page }) => {
   await captureScreen(page, '19-offline-vehicle-detail');
 });
 
-test('offline list', async ({ page }) => {
+test('offline list', { tag: '@seed' }, async ({ page }) => {
   await signIn(page, accounts.buyer, '/search');
   await expect(page.getByRole('link', { name: /€/ }).first()).toBeVisible();
   await restartOffline(page, '/search');
@@ -24,7 +24,7 @@ test('offline list', async ({ page }) => {
   await captureScreen(page, '19b-offline-list');
 });
 
-test('unavailable server', async ({ page }) => {
+test('unavailable server', { tag: '@seed' }, async ({ page }) => {
   await signIn(page, accounts.buyer);
   await expect(page.getByRole('link', { name: /€/ }).first()).toBeVisible();
   await page.route(

@@ -42,7 +42,7 @@ test('transport calculator without a price', async ({ page }) => {
   await captureScreen(page, '11l-transport-error');
 });
 
-test('delivery address', async ({ page }) => {
+test('delivery address', { tag: '@seed' }, async ({ page }) => {
   await signIn(page, await createBuyer(), '/search');
   await expect(page.getByTestId('delivery-address-button')).toBeVisible();
   await captureScreen(page, '05t-delivery-address-prompt');

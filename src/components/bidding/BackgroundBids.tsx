@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import { colors, radii, spacing, tones } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMessagePosition } from '../../hooks/useMessagePosition';
 import type { PendingBid } from '../../services/pendingBids/pendingBidStorage';
 import { bidFlowClosed, bidResultDismissed } from '../../store/bidFlowSlice';
 import { describeBidResult, isSuccess, type BidResult } from '../../store/bidResults';
@@ -21,12 +21,12 @@ const SUCCESS_DURATION_MS = 8000;
 export function BackgroundBidOverlay() {
   const isSheetOpen = useAppSelector(state => state.bidFlow.isOpen);
   const pendingSteps = useAppSelector(state => state.bidFlow.pendingSteps);
-  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.xl;
+  const position = useMessagePosition();
   if (isSheetOpen) {
     return null;
   }
   return (
-    <Column gap="md" style={[styles.overlay, { top }]}>
+    <Column gap="md" style={[styles.overlay, position]}>
       <BackgroundBidResults />
       {Object.values(pendingSteps).map(
         step => step && <PendingLabel key={step.request.id} request={step.request} />,

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -62,6 +63,14 @@ function VehicleBidSheet({ vehicle }: { vehicle: VehicleCard }) {
       onClose={() => dispatch(bidFlowClosed())}
       {...sheetProps}
     >
+      {lot.status === 'withdrawn' && (
+        <Notice
+          tone="warning"
+          icon={Ban}
+          title={t('bidding.withdrawn')}
+          message={t('bidding.bar.withdrawn')}
+        />
+      )}
       {result && <BidResultNotice result={result} />}
       {isOpen && <BackgroundBidResults />}
       {content}

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import range from 'lodash-es/range';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,11 +8,11 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { savedSearchesApi } from '../../services/api/savedSearchesApi';
 import type { SavedSearchResponse } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyListView } from '../common/EmptyListView';
 import { Column, Row } from '../common/layout';
 import { PagedList } from '../common/PagedList';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { SavedSearchListItem } from './SavedSearchListItem';
 import { SavedSearchMenu } from './SavedSearchMenu';
@@ -23,7 +21,6 @@ const SKELETON_ROW_COUNT = 3;
 
 export function SavedSearchList() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = savedSearchesApi.useListSavedSearchesInfiniteQuery();
   const [menuSearch, setMenuSearch] = useState<SavedSearchResponse>();
   const firstPage = query.currentData?.pages[0];
@@ -41,11 +38,7 @@ export function SavedSearchList() {
             title={t('savedSearches.emptyTitle')}
             message={t('savedSearches.emptyText')}
           >
-            <Button
-              label={t('common.searchVehicles')}
-              icon={Search}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
-            />
+            <SearchVehiclesButton />
           </EmptyListView>
         }
         endView={
@@ -57,7 +50,13 @@ export function SavedSearchList() {
           </AppText>
         }
       />
-      {menuSearch && <SavedSearchMenu search={menuSearch} onHidden={() => setMenuSearch(undefined)} />}
+      {menuSearch && (
+        <SavedSearchMenu
+          search={menuSearch}
+          isDeleted={!firstPage?.items.some(({ id }) => id === menuSearch.id)}
+          onHidden={() => setMenuSearch(undefined)}
+        />
+      )}
     </Column>
   );
 }

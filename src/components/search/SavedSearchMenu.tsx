@@ -14,11 +14,13 @@ import { SearchNameField } from './SearchNameField';
 
 interface Props {
   search: SavedSearchResponse;
+  /** Closes the menu: a deletion can succeed although its response was lost. */
+  isDeleted: boolean;
   onHidden: () => void;
 }
 
 /** Opens when it is mounted. */
-export function SavedSearchMenu({ search, onHidden }: Props) {
+export function SavedSearchMenu({ search, isDeleted, onHidden }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(true);
@@ -44,7 +46,7 @@ export function SavedSearchMenu({ search, onHidden }: Props) {
 
   return (
     <BottomSheet
-      isOpen={isOpen}
+      isOpen={isOpen && !isDeleted}
       title={action ? t(`savedSearches.${action}Title`) : search.name}
       onClose={closeSheet}
       onHidden={onHidden}

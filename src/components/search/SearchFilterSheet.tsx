@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getErrorMessage } from '../../i18n/labels';
 import type { SearchCriteria } from '../../services/api/schema';
 import { searchApi } from '../../services/api/searchApi';
 import { omitEmptyCriteria } from '../../utils/searchCriteria';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { TextLink } from '../common/TextLink';
 import { FilterOverview, type FilterPage } from './FilterOverview';
 import { NameChecklist } from './NameChecklist';
@@ -95,13 +94,7 @@ export function SearchFilterSheet({ isOpen, criteria, onApply, onClose }: Props)
       }
     >
       {query.isError && (
-        <Notice
-          tone="warning"
-          title={t('search.filters.countsFailed')}
-          message={getErrorMessage(query.error)}
-        >
-          <TextLink label={t('common.retry')} onPress={() => query.refetch()} />
-        </Notice>
+        <ErrorNotice title={t('search.filters.countsFailed')} error={query.error} onRetry={query.refetch} />
       )}
       {renderPage()}
     </BottomSheet>

@@ -1,5 +1,6 @@
 import { ErrorView } from '../common/ErrorView';
 import { ScreenContent } from '../common/Screen';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 
 /** The loading and error state of a transport screen. */
@@ -7,7 +8,7 @@ export function TransportPlaceholder({ error, onRetry }: { error: unknown; onRet
   return (
     <ScreenContent>
       {error ? (
-        <ErrorView error={error} onRetry={onRetry} />
+        <ErrorView error={error} onRetry={onRetry} notFoundAction={<SearchVehiclesButton />} />
       ) : (
         <Skeleton>
           <SkeletonBlock height={180} />

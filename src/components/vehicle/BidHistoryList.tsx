@@ -8,12 +8,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
 import { Card } from '../common/Card';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { Divider } from '../common/layout';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { TextLink } from '../common/TextLink';
 import { BID_ROW_HEIGHT, BidHistoryRow } from './BidHistoryRow';
 import { DetailSection, SectionMessage } from './DetailSection';
-import { LoadFailureNotice } from './LoadFailureNotice';
 import { useBidHistory } from './useBidHistory';
 
 const COLLAPSED_BID_COUNT = 4;
@@ -58,11 +58,7 @@ export function BidHistoryList({ vehicle }: { vehicle: VehicleCard }) {
       action={history.entries.length > COLLAPSED_BID_COUNT && expandLink}
     >
       {hasFailed && (
-        <LoadFailureNotice
-          title={t('vehicle.bids.loadFailed')}
-          error={history.error}
-          onRetry={history.refetch}
-        />
+        <ErrorNotice title={t('vehicle.bids.loadFailed')} error={history.error} onRetry={history.refetch} />
       )}
       {visibleEntries.length === 0 && !hasFailed && (
         <Skeleton>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { VehicleCard } from '../../services/api/schema';
 import { getVehicleName } from '../../utils/vehicle';
 import { AppText } from '../common/AppText';
@@ -34,6 +35,7 @@ export function CollapsingHeader({
 }: Props) {
   const { t } = useTranslation();
   const { formatKm } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { top } = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCollapsed ? 1 : 0, { duration: FADE_DURATION_MS }),
@@ -49,7 +51,7 @@ export function CollapsingHeader({
         <BackButton variant={buttonVariant} />
         {isCollapsed && (
           <Column fill>
-            <AppText variant="titleSmall" role="heading">
+            <AppText variant={isNarrow ? 'label' : 'titleSmall'} role="heading">
               {getVehicleName(vehicle)}
             </AppText>
             <AppText variant="numberCaption" color="textSecondary">

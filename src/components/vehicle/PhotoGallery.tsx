@@ -15,14 +15,16 @@ import { PhotoPager } from './PhotoPager';
 import { listPhotoUrls } from './photos';
 
 const ASPECT_RATIO = 1.2;
+const PLACEHOLDER_HEIGHT = 220;
 const MAX_DOT_COUNT = 7;
 
 export function PhotoGallery({ vehicle }: { vehicle: VehicleCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const height = Math.round(useWindowDimensions().width / ASPECT_RATIO);
+  const { width } = useWindowDimensions();
   const [index, setIndex] = useState(0);
   const urls = listPhotoUrls(vehicle);
+  const height = urls.length > 0 ? Math.round(width / ASPECT_RATIO) : PLACEHOLDER_HEIGHT;
 
   function renderPhoto(url: string, photoIndex: number) {
     return (

@@ -50,7 +50,7 @@ export function PhotoThumbnails({ urls, selectedIndex, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingLeft: spacing.xl, paddingRight: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'center', paddingLeft: spacing.xl, paddingRight: spacing.md },
   thumbnail: {
     width: THUMBNAIL_WIDTH,
     height: 54,

@@ -1,6 +1,7 @@
 import { ErrorView } from '../common/ErrorView';
 import { StackHeader } from '../common/headers';
 import { Screen, ScreenContent } from '../common/Screen';
+import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 
 /** The loading and error state of a screen that knows nothing about its vehicle. */
@@ -10,7 +11,7 @@ export function VehiclePlaceholder({ error, onRetry }: { error: unknown; onRetry
       <StackHeader />
       <ScreenContent>
         {error ? (
-          <ErrorView error={error} onRetry={onRetry} />
+          <ErrorView error={error} onRetry={onRetry} notFoundAction={<SearchVehiclesButton />} />
         ) : (
           <Skeleton>
             <SkeletonBlock height={210} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { VehicleCard, VehicleDetail } from '../../services/api/schema';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { Column } from '../common/layout';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { TransportEstimateRow } from '../transport/TransportEstimateRow';
@@ -11,7 +12,6 @@ import { BidHistoryList } from './BidHistoryList';
 import { ComparableSales } from './ComparableSales';
 import { DamageReport } from './DamageReport';
 import { DetailSection } from './DetailSection';
-import { LoadFailureNotice } from './LoadFailureNotice';
 import { MaintenanceTimeline } from './MaintenanceTimeline';
 import { PhotoGallery } from './PhotoGallery';
 import { SpecificationGrid } from './SpecificationGrid';
@@ -46,7 +46,7 @@ export const VehicleSections = memo(function VehicleSectionsView({
     return (
       <DetailSection title={title}>
         {error ? (
-          <LoadFailureNotice title={t('common.loadFailed')} error={error} onRetry={onRetry} />
+          <ErrorNotice error={error} onRetry={onRetry} />
         ) : (
           <Skeleton>
             <SkeletonBlock height={200} />

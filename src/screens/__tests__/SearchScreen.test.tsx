@@ -21,7 +21,7 @@ async function renderSearch(api = createSearchApi(), path = 'search') {
   return { api, getLastQuery: () => api.findRequests('get', '/vehicles').at(-1)?.query };
 }
 
-async function press(role: string, name: string | RegExp) {
+async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await waitForRequests();
 }
@@ -47,9 +47,9 @@ describe('results', () => {
 
   test('removing a chip removes its filter', async () => {
     await renderSearch();
-    await press('button', 'Van');
+    await pressControl('button', 'Van');
     expect(screen.getByRole('heading', { name: '96 vehicles' })).toBeVisible();
-    await press('button', 'Remove filter Van');
+    await pressControl('button', 'Remove filter Van');
     expect(screen.getByRole('heading', { name: '214 vehicles' })).toBeVisible();
   });
 
@@ -60,7 +60,7 @@ describe('results', () => {
     }));
     await renderSearch(api, 'search?query=trabant');
     expect(screen.getByRole('button', { name: 'Save search with an alert' })).toBeEnabled();
-    await press('button', 'Show all vehicles');
+    await pressControl('button', 'Show all vehicles');
     expect(screen.queryByText('No vehicles match')).toBeNull();
   });
 
@@ -69,7 +69,7 @@ describe('results', () => {
     api.mode = 'refusing';
     await renderSearch(api);
     api.mode = 'normal';
-    await press('button', 'Try again');
+    await pressControl('button', 'Try again');
     expect(screen.getByRole('heading', { name: '214 vehicles' })).toBeVisible();
   });
 });
@@ -103,7 +103,7 @@ describe('typed search', () => {
   test('a suggestion sets the make and the model', async () => {
     const { getLastQuery } = await renderSearch();
     await typeQuery('octa');
-    await press('button', /Škoda Octavia/);
+    await pressControl('button', /Škoda Octavia/);
     expect(getLastQuery()).toEqual({
       make: ['Škoda'],
       model: ['Octavia'],
@@ -115,18 +115,27 @@ describe('typed search', () => {
   test('new text replaces the make and the model of a suggestion', async () => {
     const { getLastQuery } = await renderSearch();
     await typeQuery('octa');
-    await press('button', /Škoda Octavia/);
+    await pressControl('button', /Škoda Octavia/);
     await typeQuery('golf');
-    await press('button', /golf/);
+    await pressControl('button', /golf/);
     expect(getLastQuery()).toEqual({ query: 'golf', sort: 'ending_soonest', cursor: null });
   });
 
-  test('submitted text is searched for and offered again', async () => {
-    const { getLastQuery } = await renderSearch();
-    await typeQuery(' golf diesel ');
+  async function submitQuery(text: string) {
+    await typeQuery(text);
     fireEvent(screen.getByRole('searchbox'), 'submitEditing');
     await waitForRequests();
+  }
+
+  test('submitted text is searched for without its surrounding spaces', async () => {
+    const { getLastQuery } = await renderSearch();
+    await submitQuery(' golf diesel ');
     expect(getLastQuery()).toMatchObject({ query: 'golf diesel' });
+  });
+
+  test('submitted text is offered as a recent search', async () => {
+    await renderSearch();
+    await submitQuery('golf diesel');
     await typeQuery('');
     expect(screen.getByRole('button', { name: 'golf diesel' })).toBeVisible();
   });
@@ -135,40 +144,40 @@ describe('typed search', () => {
 describe('filter sheet', () => {
   test('quick changes cause one count request', async () => {
     const { api } = await renderSearch();
-    await press('button', 'Filters');
+    await pressControl('button', 'Filters');
     const requestCount = api.findRequests('get', '/vehicles/summary').length;
     fireEvent.press(screen.getByRole('checkbox', { name: 'Van (96)' }));
     await advanceTime(100);
-    await press('checkbox', 'Germany (214)');
+    await pressControl('checkbox', 'Germany (214)');
     expect(api.findRequests('get', '/vehicles/summary')).toHaveLength(requestCount + 1);
     expect(screen.getByRole('button', { name: 'Show 96 vehicles' })).toBeVisible();
   });
 
   test('a late count does not replace a newer one', async () => {
     const { api } = await renderSearch();
-    await press('button', 'Filters');
+    await pressControl('button', 'Filters');
     api.mode = 'slow';
-    await press('checkbox', 'Van (96)');
+    await pressControl('checkbox', 'Van (96)');
     api.mode = 'normal';
-    await press('checkbox', 'Van (96)');
+    await pressControl('checkbox', 'Van (96)');
     await advanceTime(6000);
     expect(screen.getByRole('button', { name: 'Show 214 vehicles' })).toBeVisible();
   });
 
   test('closing the sheet discards its changes', async () => {
     await renderSearch();
-    await press('button', 'Filters');
-    await press('checkbox', 'Van (96)');
-    await press('button', 'Close');
+    await pressControl('button', 'Filters');
+    await pressControl('checkbox', 'Van (96)');
+    await pressControl('button', 'Close');
     await advanceTime(1000);
-    await press('button', 'Filters');
+    await pressControl('button', 'Filters');
     expect(screen.getByRole('checkbox', { name: 'Van (96)' })).not.toBeChecked();
   });
 
   test('a minimum above its maximum is explained and cannot be applied', async () => {
     await renderSearch();
-    await press('button', 'Filters');
-    await press('button', 'Mileage: Any mileage');
+    await pressControl('button', 'Filters');
+    await pressControl('button', 'Mileage: Any mileage');
     fireEvent.changeText(screen.getByLabelText('From'), '90.000');
     fireEvent.changeText(screen.getByLabelText('To'), '50000');
     await advanceTime(1000);
@@ -178,19 +187,19 @@ describe('filter sheet', () => {
 
   test('leaving an invalid range discards its half-typed bound', async () => {
     await renderSearch();
-    await press('button', 'Filters');
-    await press('button', 'Mileage: Any mileage');
+    await pressControl('button', 'Filters');
+    await pressControl('button', 'Mileage: Any mileage');
     fireEvent.changeText(screen.getByLabelText('To'), '50000');
     fireEvent.changeText(screen.getByLabelText('From'), '9000');
     fireEvent.changeText(screen.getByLabelText('From'), '90000');
-    await press('button', 'Close');
+    await pressControl('button', 'Close');
     expect(screen.getByRole('button', { name: 'Mileage: Any mileage' })).toBeVisible();
   });
 
   test('a make is found without its accent', async () => {
     await renderSearch();
-    await press('button', 'Filters');
-    await press('button', 'Make: Any make');
+    await pressControl('button', 'Filters');
+    await pressControl('button', 'Make: Any make');
     fireEvent.changeText(screen.getByLabelText('Find a make'), 'sko');
     expect(screen.getByRole('checkbox', { name: /Škoda/ })).toBeVisible();
     expect(screen.queryByRole('checkbox', { name: /Volkswagen/ })).toBeNull();
@@ -198,7 +207,7 @@ describe('filter sheet', () => {
 
   test('a screen reader moves the price slider by one bucket', async () => {
     await renderSearch();
-    await press('button', 'Filters');
+    await pressControl('button', 'Filters');
     fireEvent(screen.getByRole('slider', { name: 'Minimum price' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
@@ -209,11 +218,11 @@ describe('filter sheet', () => {
 describe('saving', () => {
   test('sends the name, the criteria and the alert choice', async () => {
     const { api } = await renderSearch();
-    await press('button', 'Van');
-    await press('button', 'Save search');
+    await pressControl('button', 'Van');
+    await pressControl('button', 'Save search');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Vans DE');
-    await press('switch', 'Alert me to new matches');
-    await press('button', 'Save');
+    await pressControl('switch', 'Alert me to new matches');
+    await pressControl('button', 'Save');
     expect(api.findRequests('post', '/saved-searches')[0]?.body).toMatchObject({
       name: 'Vans DE',
       criteria: { bodyType: ['van'] },
@@ -226,9 +235,9 @@ describe('saving', () => {
       throw new FakeApiError(409, 'saved_search_limit_reached');
     });
     await renderSearch(api);
-    await press('button', 'Save search');
+    await pressControl('button', 'Save search');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Vans DE');
-    await press('button', 'Save');
+    await pressControl('button', 'Save');
     expect(screen.getByText(/You have 25 saved searches/)).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vans DE');
   });

@@ -53,7 +53,7 @@ test('offers no bid on a lot at its bid limit', async () => {
   expect(screen.queryByRole('button', { name: /^Bid €/ })).toBeNull();
 });
 
-test('sends one request after a pause in typing, and stores no quote', async () => {
+test('sends one request after a pause in typing', async () => {
   const api = await openCalculator(createApi(), buildUser());
   for (const text of ['1', '10', '101', '1011']) {
     fireEvent.changeText(screen.getByLabelText('Postcode'), text);
@@ -61,6 +61,11 @@ test('sends one request after a pause in typing, and stores no quote', async () 
   }
   await typePostcode('10115');
   expect(api.findRequests('get', '/transport-calculation')).toHaveLength(1);
+});
+
+test('stores no quote for a calculation', async () => {
+  const api = await openCalculator();
+  expect(screen.getByText('Price breakdown')).toBeVisible();
   expect(api.findRequests('post', '/transport-quotes')).toHaveLength(0);
 });
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import omit from 'lodash-es/omit';
 import { Image } from 'react-native';
-import { FakeApiError } from '../../../dev/fakes/FakeApi';
+import { FakeApiError, type FakeApi } from '../../../dev/fakes/FakeApi';
 import { buildVehicle, formatTimeFromNow } from '../../../dev/fakes/records';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
+import type { BidHistoryEntry, SaleStatistics, VehicleDetail } from '../../services/api/schema';
 
 const DAMAGE = { area: 'bonnet', kind: 'dent', severity: 'light', description: '', photoUrl: null };
 const STATISTICS = {
@@ -14,7 +15,7 @@ const STATISTICS = {
   bucketCounts: [1, 1, 2, 3, 2, 1, 1, 1],
 };
 
-function buildBid(amountEur, overrides = {}) {
+function buildHistoryEntry(amountEur: number, overrides: Partial<BidHistoryEntry> = {}): BidHistoryEntry {
   return {
     id: String(amountEur),
     amountEur,
@@ -28,7 +29,7 @@ function buildBid(amountEur, overrides = {}) {
   };
 }
 
-function createVehicleApi(overrides = {}, bids = [buildBid(8000)]) {
+function createVehicleApi(overrides: Partial<VehicleDetail> = {}, bids = [buildHistoryEntry(8000)]) {
   return createFakeApi()
     .on('get', '/vehicles/{vehicle_id}', () => buildVehicle({ bidCount: bids.length, ...overrides }))
     .on('get', '/vehicles/{vehicle_id}/bid-history', () => ({
@@ -38,22 +39,22 @@ function createVehicleApi(overrides = {}, bids = [buildBid(8000)]) {
     }));
 }
 
-async function openVehicle(api) {
+async function openVehicle(api: FakeApi) {
   await renderApp({ api, path: 'vehicles/vehicle-1' });
   await advanceTime(100);
 }
 
-async function press(role, name) {
+async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
 }
 
 describe('loading', () => {
-  async function openVehicleFromFavourites(api) {
+  async function openVehicleFromFavourites(api: FakeApi) {
     const card = omit(buildVehicle({ isFavourite: true }), 'photoUrls', 'damageReport', 'maintenanceEntries');
     api.on('get', '/favourites', () => ({ items: [card], nextCursor: null, totalCount: 1 }));
     await renderApp({ api, path: 'favourites' });
-    await press('link', /Golf/);
+    await pressControl('link', /Golf/);
   }
 
   test('a cached card fills the screen before the first response', async () => {
@@ -72,7 +73,7 @@ describe('loading', () => {
     await openVehicleFromFavourites(api);
     api.on('get', '/vehicles/{vehicle_id}', () => buildVehicle({ damageReport: [] }));
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]!);
     await advanceTime(100);
 
     expect(screen.getByText('No damage reported')).toBeOnTheScreen();
@@ -104,7 +105,7 @@ describe('photos', () => {
   test('a damage row opens its photo, also when the gallery does not list it', async () => {
     await openVehicle(createVehicleApi({ damageReport: [{ ...DAMAGE, photoUrl: '/photos/dent.jpg' }] }));
 
-    await press('button', /View photo/);
+    await pressControl('button', /View photo/);
 
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
     expect(screen.getByText('Bonnet · Dent · Light')).toBeOnTheScreen();
@@ -138,7 +139,7 @@ describe('condition', () => {
     const listDescriptions = () => screen.getAllByText(/^Service/).map(text => text.props.children);
     expect(listDescriptions()).toEqual(['Service 2024', 'Service 2023']);
 
-    await press('button', 'Show 1 earlier entry');
+    await pressControl('button', 'Show 1 earlier entry');
 
     expect(listDescriptions()).toEqual(['Service 2024', 'Service 2023', 'Service 2022']);
   });
@@ -157,8 +158,8 @@ describe('bid history', () => {
     [{ bidderRelation: 'self', isAutomatic: true }, 'Automatic bid'],
     [{ bidderRelation: 'colleague' }, 'A colleague'],
     [{ bidderRelation: 'colleague', colleagueName: 'Mia Brandt' }, 'Mia Brandt'],
-  ])('a bid with %j reads "%s"', async (overrides, expectedText) => {
-    await openVehicle(createVehicleApi({}, [buildBid(8000, overrides)]));
+  ] as const)('a bid with %j reads "%s"', async (overrides, expectedText) => {
+    await openVehicle(createVehicleApi({}, [buildHistoryEntry(8000, overrides)]));
 
     expect(within(screen.getByTestId('bid-history')).getByText(expectedText)).toBeOnTheScreen();
   });
@@ -167,20 +168,20 @@ describe('bid history', () => {
     await openVehicle(
       createVehicleApi(
         {},
-        [8500, 8400, 8300, 8200, 8150].map(amount => buildBid(amount)),
+        [8500, 8400, 8300, 8200, 8150].map(amount => buildHistoryEntry(amount)),
       ),
     );
     expect(screen.queryByText('€8,150')).not.toBeOnTheScreen();
 
-    await press('button', 'All 5');
+    await pressControl('button', 'All 5');
 
     expect(screen.getByText('€8,150')).toBeOnTheScreen();
   });
 
   test('a response that lacks the newest bid is followed by another request', async () => {
-    const responses = [[buildBid(8000)], [buildBid(8150), buildBid(8000)]];
+    const responses = [[buildHistoryEntry(8000)], [buildHistoryEntry(8150), buildHistoryEntry(8000)]];
     const api = createVehicleApi({ bidCount: 2 }).on('get', '/vehicles/{vehicle_id}/bid-history', () => {
-      const items = responses.shift();
+      const items = responses.shift()!;
       return { items, nextCursor: null, totalCount: items.length };
     });
 
@@ -198,7 +199,7 @@ describe('bid history', () => {
 });
 
 describe('comparable sales', () => {
-  function createSalesApi(statistics) {
+  function createSalesApi(statistics: SaleStatistics | null) {
     return createVehicleApi({ currentBidEur: 8000 }).on(
       'get',
       '/vehicles/{vehicle_id}/comparable-sales',
@@ -229,7 +230,7 @@ test('the lot number links to the auction', async () => {
   const api = createVehicleApi();
   await openVehicle(api);
 
-  await press('link', /Lot 27 · Utrecht Lease Returns/);
+  await pressControl('link', /Lot 27 · Utrecht Lease Returns/);
 
   expect(api.findRequests('get', '/auctions/auction-1')).toHaveLength(1);
 });

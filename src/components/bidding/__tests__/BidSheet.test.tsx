@@ -105,6 +105,14 @@ test('offers only to leave when the lot ends during the confirmation', async () 
   expect(screen.queryByRole('button', { name: 'Change amount' })).toBeNull();
 });
 
+test('reports a withdrawal in the open sheet', async () => {
+  const { services } = await renderVehicle();
+  await pressButton('Bid €8,100');
+  await sendLotUpdate(services, buildVehicle({ version: 3, status: 'withdrawn' }));
+  // Once in the sheet, and once in the bid bar behind it.
+  expect(screen.getAllByText(/^Taken off sale/, { includeHiddenElements: true })).toHaveLength(2);
+});
+
 test('asks for a new confirmation of the new minimum', async () => {
   const { api, services } = await renderVehicle();
   await openBidConfirmation();

@@ -57,7 +57,7 @@ test('prices are polled while the socket is down', async () => {
   expect(queryBidButton('€8,600')).toBeOnTheScreen();
 });
 
-test('a silent socket is given up, and prices are polled', async () => {
+test('a socket that times out is replaced, and prices are polled', async () => {
   const { server, services } = await renderVehicleScreen();
   services.sockets.mode = 'silent';
   server.vehicle = applyBid(server.vehicle, 8500);

@@ -22,7 +22,7 @@ async function renderList() {
   return api;
 }
 
-async function press(role: string, name: string) {
+async function pressControl(role: string, name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(500);
 }
@@ -35,7 +35,7 @@ test('shows the criteria and the new matches', async () => {
 
 test('running a search lists its matches and reports the run', async () => {
   const api = await renderList();
-  await press('button', 'Show 38 vehicles');
+  await pressControl('button', 'Show 38 vehicles');
   expect(api.findRequests('get', '/vehicles').at(-1)?.query).toMatchObject({ bodyType: ['van'] });
   expect(api.findRequests('post', '/saved-searches/search-1/runs')).toHaveLength(1);
 });
@@ -43,7 +43,7 @@ test('running a search lists its matches and reports the run', async () => {
 test('the alert switch changes before the server answers', async () => {
   const api = await renderList();
   api.mode = 'slow';
-  await press('switch', 'Alert for Vans DE');
+  await pressControl('switch', 'Alert for Vans DE');
   expect(screen.getByRole('switch', { name: 'Alert for Vans DE' })).not.toBeChecked();
 });
 
@@ -52,26 +52,39 @@ test('a failed alert change is reverted with a message', async () => {
   api.on('patch', '/saved-searches/{search_id}', () => {
     throw new FakeApiError(500, 'internal_error');
   });
-  await press('switch', 'Alert for Vans DE');
+  await pressControl('switch', 'Alert for Vans DE');
   expect(screen.getByRole('switch', { name: 'Alert for Vans DE' })).toBeChecked();
   expect(screen.getByText('The alert was not changed')).toBeVisible();
 });
 
 test('a renamed search shows its new name', async () => {
   await renderList();
-  await press('button', 'Rename or delete Vans DE');
-  await press('button', 'Rename');
+  await pressControl('button', 'Rename or delete Vans DE');
+  await pressControl('button', 'Rename');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Fleet vans');
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
   await advanceTime(1000);
   expect(screen.getByRole('link', { name: /Fleet vans/ })).toBeVisible();
 });
 
+test('the menu closes when a deletion succeeded without a response', async () => {
+  const api = await renderList();
+  api.on('delete', '/saved-searches/{search_id}', () => {
+    api.on('get', '/saved-searches', () => ({ items: [], nextCursor: null, maxCount: 25 }));
+    throw new Error('connection reset');
+  });
+  await pressControl('button', 'Rename or delete Vans DE');
+  await pressControl('button', 'Delete');
+  await pressControl('button', 'Delete search');
+  await advanceTime(1000);
+  expect(screen.queryByText('Delete this search?')).toBeNull();
+});
+
 test('deleting the last search shows the empty state', async () => {
   await renderList();
-  await press('button', 'Rename or delete Vans DE');
-  await press('button', 'Delete');
-  await press('button', 'Delete search');
+  await pressControl('button', 'Rename or delete Vans DE');
+  await pressControl('button', 'Delete');
+  await pressControl('button', 'Delete search');
   await advanceTime(1000);
   expect(screen.getByText('No saved searches yet')).toBeVisible();
 });
