@@ -13,12 +13,13 @@ import { bannersDismissed, isOutbidAlertObsolete } from './alertsSlice';
 import {
   openNotification,
   presentAlert,
+  recoverOutbidAlerts,
   requestNotificationPermission,
   scheduleReminders,
 } from './alertThunks';
 import { bidRequestResolved } from './bidFlowSlice';
 import { isBidPlaced, isLeading } from './bidResults';
-import { userEventReceived } from './realtimeActions';
+import { socketConnected, userEventReceived } from './realtimeActions';
 import { selectIsSignedIn, userDataCleared } from './sessionSlice';
 import type { RootState, StartListening } from './store';
 
@@ -93,6 +94,17 @@ function startMessageListeners(startListening: StartListening): void {
       const message = event.payload;
       dispatch(alertsApi.util.invalidateTags([INBOX_TAG, ...(TAGS_BY_ALERT_TYPE[message.alert.type] ?? [])]));
       extra.services.push.receiveMessage(message);
+    },
+  });
+
+  // The server does not repeat the messages that it sent between two sockets.
+  startListening({
+    actionCreator: socketConnected,
+    async effect(_, { dispatch, getOriginalState }) {
+      const { firstConnectedAtMs } = getOriginalState().alerts;
+      if (firstConnectedAtMs !== null) {
+        await dispatch(recoverOutbidAlerts(firstConnectedAtMs));
+      }
     },
   });
 

@@ -1,8 +1,11 @@
+import sortBy from 'lodash-es/sortBy';
 import { AppState } from 'react-native';
+import { getAlertText } from '../i18n/alertText';
 import { isAlertTargetShown, navigateToAlertTarget } from '../navigation/alertRoutes';
 import { closeOpenModals, isModalOpen } from '../navigation/openModals';
 import { alertsApi, REMINDERS_TAG } from '../services/api/alertsApi';
-import type { AlertResponse, ClosingReminder } from '../services/api/schema';
+import type { AlertResponse, AlertType, ClosingReminder } from '../services/api/schema';
+import { loadDeviceToken } from '../services/push/deviceToken';
 import { getServerTimeMs } from '../services/realtime/serverClock';
 import {
   buildAlertNotification,
@@ -11,9 +14,16 @@ import {
 } from '../utils/notifications';
 import { bannerQueued, isOutbidAlertObsolete } from './alertsSlice';
 import type { AppThunk } from './store';
+import { toastShown, type Toast } from './toastSlice';
 
 /** The operating system refuses a time that has passed when the request reaches it. */
 const MIN_SCHEDULING_DELAY_MS = 2000;
+
+/** The alerts that a toast announces while notifications are not permitted. */
+const TOAST_TONE_BY_TYPE: Partial<Record<AlertType, Toast['tone']>> = {
+  won: 'success',
+  lot_withdrawn: 'warning',
+};
 
 /** Shows the banner and the system notification of a pushed alert. */
 export function presentAlert(alert: AlertResponse): AppThunk<Promise<void>> {
@@ -26,6 +36,11 @@ export function presentAlert(alert: AlertResponse): AppThunk<Promise<void>> {
       dispatch(bannerQueued(alert));
     }
     if ((await push.permissionState()) !== 'granted') {
+      const tone = TOAST_TONE_BY_TYPE[alert.type];
+      if (tone) {
+        const { title, body } = getAlertText(alert);
+        dispatch(toastShown({ tone, title, message: body }));
+      }
       return;
     }
 
@@ -42,6 +57,24 @@ export function presentAlert(alert: AlertResponse): AppThunk<Promise<void>> {
     const isCountdownShown = alert.type === 'closing_soon' && isAlertTargetShown(alert);
     const isAlreadyVisible = AppState.currentState === 'active' && (isBannerShown || isCountdownShown);
     await push.showNotification(isAlreadyVisible ? { ...notification, channel: 'quiet' } : notification);
+  };
+}
+
+/** Delivers the unread outbid alerts since `sinceMs`. The push service drops those that it has already seen. */
+export function recoverOutbidAlerts(sinceMs: number): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { push } }) => {
+    if (!getState().session.user?.notifyOutbid) {
+      return;
+    }
+    const deviceTokens = [await loadDeviceToken()];
+    const { data } = await dispatch(alertsApi.endpoints.checkAlerts.initiate(undefined, { track: false }));
+    const outbidAlerts = data?.items.filter(
+      ({ type, read, createdAt }) => type === 'outbid' && !read && Date.parse(createdAt) >= sinceMs,
+    );
+    // Oldest first, because a lot's later alert replaces the earlier one.
+    sortBy(outbidAlerts, ({ createdAt }) => Date.parse(createdAt)).forEach(alert =>
+      push.receiveMessage({ alert, deviceTokens }),
+    );
   };
 }
 

@@ -1,13 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AlertResponse, LotState } from '../services/api/schema';
 import { bidFlowOpened } from './bidFlowSlice';
+import { socketConnected } from './realtimeActions';
 
 interface AlertsState {
   /** The outbid alerts for the banner, one per lot. The first is shown and the others wait. */
   bannerQueue: AlertResponse[];
+  /** When this user's first socket connected, in the server's time. Earlier alerts are only in the inbox. */
+  firstConnectedAtMs: number | null;
 }
 
-const initialState: AlertsState = { bannerQueue: [] };
+const initialState: AlertsState = { bannerQueue: [], firstConnectedAtMs: null };
 
 function removeLots(state: AlertsState, vehicleIds: string[]): void {
   state.bannerQueue = state.bannerQueue.filter(alert => !vehicleIds.includes(alert.targetId));
@@ -25,7 +28,11 @@ export const alertsSlice = createSlice({
       removeLots(state, vehicleIds),
   },
   extraReducers: builder =>
-    builder.addCase(bidFlowOpened, (state, { payload }) => removeLots(state, [payload.vehicle.id])),
+    builder
+      .addCase(bidFlowOpened, (state, { payload }) => removeLots(state, [payload.vehicle.id]))
+      .addCase(socketConnected, (state, { payload: timeMs }) => {
+        state.firstConnectedAtMs ??= timeMs;
+      }),
 });
 
 export const { bannerQueued, bannersDismissed } = alertsSlice.actions;

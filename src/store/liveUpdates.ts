@@ -3,11 +3,12 @@ import { alertsApi, INBOX_TAG } from '../services/api/alertsApi';
 import { isSessionError } from '../services/api/errors';
 import { LiveSocket } from '../services/realtime/LiveSocket';
 import type { ServerMessage } from '../services/realtime/messages';
+import { getServerTimeMs } from '../services/realtime/serverClock';
 import { subscribeToWatchedLots } from '../services/realtime/watchedLots';
 import { connectionFailed, serverResponded } from './connectionSlice';
 import { selectLiveLotIds, startLotPolling } from './lotPolling';
 import { lotsReceived } from './lotsSlice';
-import { refetchAllQueries, userEventReceived } from './realtimeActions';
+import { refetchAllQueries, socketConnected, userEventReceived } from './realtimeActions';
 import { sessionInterrupted } from './sessionSlice';
 import type { AppThunk, StopFunction } from './store';
 
@@ -38,6 +39,7 @@ export function startLiveUpdates(): AppThunk<StopFunction> {
           updateSubscriptions();
           // An alert that was sent while the socket was connecting is only in the inbox.
           dispatch(hasMissedMessages ? refetchAllQueries() : alertsApi.util.invalidateTags([INBOX_TAG]));
+          dispatch(socketConnected(getServerTimeMs()));
           break;
         case 'pong':
           dispatch(serverResponded(Date.now()));

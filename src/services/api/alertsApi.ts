@@ -11,6 +11,8 @@ export const alertsApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/alerts', params: { cursor: pageParam } }),
       providesTags: [INBOX_TAG],
     }),
+    // A mutation, so that neither the cache nor an earlier request answers it.
+    checkAlerts: build.mutation<Page<AlertResponse>, void>({ query: () => ({ url: '/alerts' }) }),
     countUnreadAlerts: build.query<UnreadAlertCount, void>({
       query: () => ({ url: '/alerts/unread-count' }),
       providesTags: [INBOX_TAG],

@@ -206,3 +206,13 @@ describe('an accepted bid', () => {
     expect(push.displayedNotifications).toEqual([]);
   });
 });
+
+test.each([
+  ['denied', true],
+  ['granted', false],
+])('with permission=%s, a toast for a win is shown: %s', async (permission, isToastExpected) => {
+  const configureServices = ({ push }) => (push.permission = permission);
+  const { services } = await renderApp({ path, api: createInboxApi(), configureServices });
+  await sendAlertEvent(services, buildAlert('won'));
+  expect(screen.queryByText(/^You won/) !== null).toBe(isToastExpected);
+});
