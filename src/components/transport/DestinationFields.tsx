@@ -108,7 +108,7 @@ export function DestinationFields({
             isLabelHidden
             testID="postcode-field"
             label={t('transport.destination.postcode')}
-            placeholder={t('transport.destination.postcode')}
+            placeholder={t('transport.destination.postcodePlaceholder')}
             value={value.destPostcode}
             onChangeText={destPostcode => onChange({ destCountry: value.destCountry, destPostcode })}
             onFocus={() => setIsFocused(true)}

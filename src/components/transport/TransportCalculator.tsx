@@ -16,11 +16,11 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ScreenContent } from '../common/Screen';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { CalculatorFooter } from './CalculatorFooter';
 import { DestinationFields } from './DestinationFields';
 import { isSameDestination, useDeliveryAddress } from './destinations';
 import { MessageCard } from './MessageCard';
+import { OfferSkeleton } from './OfferSkeleton';
 import { PriceBreakdownCard } from './PriceBreakdownCard';
 import { RouteCard } from './RouteCard';
 import { SaveDestinationButton } from './SaveDestinationButton';
@@ -112,12 +112,7 @@ export function TransportCalculator({ vehicle }: { vehicle: VehicleCard }) {
         </MessageCard>
       );
     }
-    return (
-      <Skeleton>
-        <SkeletonBlock height={106} />
-        <SkeletonBlock height={230} />
-      </Skeleton>
-    );
+    return <OfferSkeleton />;
   }
 
   // Until the vehicle is won the footer has no action, so it scrolls instead of covering the prices.

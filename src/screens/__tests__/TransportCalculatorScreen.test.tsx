@@ -144,7 +144,7 @@ test('opens from a purchase with the delivery address instead of the remembered 
 test('disables booking, with the reason, until the vehicle is won', async () => {
   await openCalculator();
   expect(screen.getByRole('button', { name: 'Add transport to purchase' })).toBeDisabled();
-  expect(screen.getByText('You can book transport once you have won this vehicle.')).toBeVisible();
+  expect(screen.getByText('You can book transport once you have won.')).toBeVisible();
 });
 
 test('calculates again after a failed request', async () => {
