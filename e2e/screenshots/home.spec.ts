@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
+import { createAuction, createBuyer, createLot, formatTimeFromNow, sendAsBuyer } from '../support/backend';
 import {
-  createAuction,
-  createBuyer,
-  createLot,
-  formatTimeFromNow,
-  sendAsBuyer,
-  upsertCompany,
-} from '../support/backend';
-import { accounts, captureScreen } from '../support/screenshots';
+  accounts,
+  captureScreen,
+  LONG_NAMED_VEHICLE,
+  SEED_TAG,
+  simulateApiState,
+} from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
-const HOME_REQUESTS = new RegExp(`^${API_URL}/(recommendations|auctions)`);
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+const HOME_PATHS = '/(recommendations|auctions)';
 
 async function captureHomeAndAuctions(page: Page, state: string): Promise<void> {
   await captureScreen(page, `02-home-${state}`);
@@ -21,7 +19,7 @@ async function captureHomeAndAuctions(page: Page, state: string): Promise<void> 
   await captureScreen(page, `03-auctions-${state}`);
 }
 
-test('home', async ({ page }) => {
+test('home', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer);
   await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
   await captureScreen(page, '02-home');
@@ -30,7 +28,7 @@ test('home', async ({ page }) => {
 });
 
 for (const status of ['live', 'upcoming', 'closed']) {
-  test(`${status} auctions`, async ({ page }) => {
+  test(`${status} auctions`, SEED_TAG, async ({ page }) => {
     await signIn(page, accounts.buyer, `/auctions?status=${status}`);
     await expect(page.getByTestId('auction-list-item').first()).toBeVisible();
     await captureScreen(page, `03-auctions-${status}`);
@@ -47,73 +45,47 @@ test('auction without lots, and unknown auction', async ({ page }) => {
   await captureScreen(page, '04-auction-detail-not-found');
 });
 
-test('profile', async ({ page }) => {
-  await signIn(page, accounts.buyer, '/profile');
-  await captureScreen(page, '18-profile');
-});
-
-for (const sheetName of ['preferred-makes', 'preferred-countries', 'language', 'sign-out']) {
-  test(`${sheetName} sheet`, async ({ page }) => {
-    await signIn(page, accounts.buyer, '/profile');
-    await page.getByTestId(sheetName).click();
-    await captureScreen(page, `18-profile-${sheetName}`);
+for (const state of ['loading', 'error'] as const) {
+  test(state, async ({ page }) => {
+    await simulateApiState(page, HOME_PATHS, state);
+    await signIn(page, await createBuyer());
+    await captureHomeAndAuctions(page, state);
+    await page.goto(`/auctions/${randomUUID()}`);
+    await captureScreen(page, `04-auction-detail-${state}`);
   });
 }
 
-test('loading', async ({ page }) => {
-  await page.route(HOME_REQUESTS, () => undefined);
-  await signIn(page, await createBuyer());
-  await captureHomeAndAuctions(page, 'loading');
-  await page.goto(`/auctions/${randomUUID()}`);
-  await captureScreen(page, '04-auction-detail-loading');
+test('failed recommendations', SEED_TAG, async ({ page }) => {
+  await simulateApiState(page, '/recommendations', 'error');
+  await signIn(page, accounts.newUser);
+  await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
+  await captureScreen(page, '02-home-partial-error');
 });
 
 test('empty', async ({ page }) => {
   const json = { items: [], nextCursor: null, closingSoonest: [], newAuctions: [], counts: [] };
-  await page.route(HOME_REQUESTS, route => route.fulfill({ json, headers: CORS_HEADERS }));
+  await page.route(new RegExp(`^${API_URL}${HOME_PATHS}`), route => route.fulfill({ json }));
   await signIn(page, await createBuyer());
   await captureHomeAndAuctions(page, 'empty');
 });
 
-test('error', async ({ page }) => {
-  const json = { code: 'internal_error', message: '' };
-  await page.route(HOME_REQUESTS, route => route.fulfill({ status: 500, json, headers: CORS_HEADERS }));
-  await signIn(page, await createBuyer());
-  await captureHomeAndAuctions(page, 'error');
-});
-
-test('offline', async ({ page, context }) => {
+test('offline', SEED_TAG, async ({ page, context }) => {
   await signIn(page, accounts.buyer);
   await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
   await context.setOffline(true);
   await captureScreen(page, '02-home-offline');
-  await page.getByTestId('open-profile').click();
-  await captureScreen(page, '18-profile-offline');
 });
 
 test('long names and a broken photo', async ({ page }) => {
-  const companyId = await upsertCompany(undefined, {
-    name: 'Kraftfahrzeughandelsgesellschaft Niederrhein-Westmünsterland mbH & Co. KG',
-  });
-  const buyer = await createBuyer({
-    companyId,
-    isAdmin: true,
-    name: 'Maximiliane-Charlotte von Hohenzollern',
-  });
-  const vehicle = {
-    make: 'Mercedes-AMG',
-    model: 'GLE Coupé 53 4MATIC+',
-    variant: 'Hybrid Premium Plus Night Edition 9G-TRONIC',
-    photoUrls: ['/sample-photos/missing.webp'],
-  };
+  const buyer = await createBuyer({ name: 'Maximiliane-Charlotte von Hohenzollern' });
   const auctionId = await createAuction({ title: 'Leasingrückläufer Nordrhein-Westfalen, Firmenfahrzeuge' });
-  await sendAsBuyer(buyer, 'PUT', `/favourites/${await createLot(vehicle, auctionId)}`);
-  await sendAsBuyer(buyer, 'PATCH', '/me', { preferredMakes: [vehicle.make, 'Lamborghini', 'Rolls-Royce'] });
+  await sendAsBuyer(buyer, 'PUT', `/favourites/${await createLot(LONG_NAMED_VEHICLE, auctionId)}`);
+  await sendAsBuyer(buyer, 'PATCH', '/me', { preferredMakes: [LONG_NAMED_VEHICLE.make] });
   await signIn(page, buyer);
   await expect(page.getByTestId('auction-list-item').first()).toBeAttached();
   await captureScreen(page, '02-home-long-names');
-  await page.getByTestId('open-profile').click();
-  await captureScreen(page, '18-profile-long-names');
+  await page.getByTestId('auction-list-item').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, '02b-home-long-names');
   await page.goto(`/auctions/${auctionId}`);
   await expect(page.getByRole('link').first()).toBeAttached();
   await captureScreen(page, '04-auction-detail-long-names');

@@ -1,15 +1,15 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { expect, findText, signIn, test } from '../support/app';
 import { createBuyer, sendAsBuyer } from '../support/backend';
 import { createDeliveredPurchase } from '../support/purchases';
-import { accounts, captureScreen } from '../support/screenshots';
-import { API_URL } from '../support/stack.mjs';
+import { accounts, captureScreen, simulateApiState } from '../support/screenshots';
 
 const DESCRIPTION =
   'The rear door has a scratch of about 10 cm below the handle. It is not in the damage report.';
 
 /** Runs in the page. Every upload then reports 60% and never ends. */
-function stallUploads() {
+function stallUploads(): void {
   const { send } = XMLHttpRequest.prototype;
   XMLHttpRequest.prototype.send = function (body) {
     if (body instanceof FormData) {
@@ -22,18 +22,16 @@ function stallUploads() {
   };
 }
 
-async function openSeededPurchase(page, status, claimRestriction) {
+async function openSeededPurchase(
+  page: Page,
+  status: string,
+  claimRestriction: string | null,
+): Promise<void> {
   const { items } = await sendAsBuyer(accounts.buyer, 'GET', '/purchases');
   const purchase = items.find(item => item.status === status && item.claimRestriction === claimRestriction);
   await signIn(page, accounts.buyer, `/purchases/${purchase.id}`);
   await expect(page.getByTestId('report-claim')).toBeVisible();
 }
-
-test('purchase list', async ({ page }) => {
-  await signIn(page, accounts.buyer, '/activity?section=purchases');
-  await expect(page.getByTestId('purchase-item').first()).toBeVisible();
-  await captureScreen(page, '12b-activity-purchases');
-});
 
 for (const [name, status, claimRestriction] of [
   ['13b-purchase-awaiting-payment', 'awaiting_payment', 'not_delivered'],
@@ -48,8 +46,6 @@ for (const [name, status, claimRestriction] of [
 
 test('delivered purchase with a past claim', async ({ page }) => {
   await openSeededPurchase(page, 'delivered', null);
-  await captureScreen(page, '13-purchase-detail');
-  await page.getByTestId('claim-photo').first().scrollIntoViewIfNeeded();
   await captureScreen(page, '13e-purchase-past-claim');
   await page.getByTestId('claim-photo').first().click();
   await captureScreen(page, '13f-claim-photo');
@@ -58,6 +54,8 @@ test('delivered purchase with a past claim', async ({ page }) => {
 test('claim form', async ({ page }) => {
   const buyer = await createBuyer();
   await signIn(page, buyer, `/purchases/${await createDeliveredPurchase(buyer, 2.5)}`);
+  await expect(page.getByTestId('report-claim')).toBeVisible();
+  await captureScreen(page, '13-purchase-detail');
   await page.getByTestId('report-claim').click();
   await page.evaluate('services.camera.access = "denied"');
   await page.getByTestId('open-camera').click();
@@ -96,11 +94,13 @@ test('claim upload', async ({ page }) => {
   await captureScreen(page, '14d-claim-uploading');
 });
 
-test('loading purchase', async ({ page }) => {
-  await page.route(`${API_URL}/purchases/*`, () => undefined);
-  await signIn(page, accounts.buyer, `/purchases/${randomUUID()}`);
-  await captureScreen(page, '13g-purchase-loading');
-});
+for (const state of ['loading', 'error'] as const) {
+  test(`purchase, ${state}`, async ({ page }) => {
+    await simulateApiState(page, '/purchases/', state);
+    await signIn(page, accounts.buyer, `/purchases/${randomUUID()}`);
+    await captureScreen(page, `13g-purchase-${state}`);
+  });
+}
 
 test('unknown purchase', async ({ page }) => {
   await signIn(page, accounts.buyer, `/purchases/${randomUUID()}`);

@@ -1,15 +1,20 @@
 import { expect, submitSignInForm, test } from '../support/app';
 import { createBuyer } from '../support/backend';
 import { waitForResetLink } from '../support/purchases';
-import { accounts, captureScreen } from '../support/screenshots';
+import { accounts, captureScreen, simulateApiState } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
   await captureScreen(page, '01-sign-in');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await captureScreen(page, '01a-sign-in-missing-fields');
   await submitSignInForm(page, accounts.suspended);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, '01b-sign-in-suspended');
+  await submitSignInForm(page, accounts.pending);
+  await expect(page.getByRole('alert')).toContainText('awaiting approval');
+  await captureScreen(page, '01b-sign-in-pending');
 });
 
 test('forgot password', async ({ page }) => {
@@ -21,6 +26,15 @@ test('forgot password', async ({ page }) => {
   await page.getByTestId('send-reset-link').click();
   await expect(page.getByTestId('send-reset-link')).toBeHidden();
   await captureScreen(page, '01d-forgot-password-sent');
+});
+
+test('forgot password, error', async ({ page }) => {
+  await simulateApiState(page, '/auth/forgot-password', 'error');
+  await page.goto('/');
+  await page.getByTestId('forgot-password').click();
+  await page.getByRole('textbox').fill(accounts.buyer.email);
+  await page.getByTestId('send-reset-link').click();
+  await captureScreen(page, '01c-forgot-password-error');
 });
 
 // The server renders the reset page in the language of its link, which `captureScreen` cannot switch.
