@@ -14,9 +14,9 @@ import { Column } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
-import { useIsShortScreen } from '../components/common/useIsShortScreen';
 import { spacing } from '../constants/theme';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { getErrorMessage } from '../i18n/labels';
 import { getActiveLanguage } from '../i18n/languages';
 import { getApiError } from '../services/api/errors';
@@ -35,7 +35,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   const [requestReset, { error, isLoading, isSuccess, reset }] =
     passwordResetApi.useRequestPasswordResetMutation();
   const [isValidationShown, setIsValidationShown] = useState(false);
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
   const errorMessage =
     getApiError(error).code === 'rate_limited' ? t('auth.reset.rateLimited') : getErrorMessage(error);
@@ -58,7 +58,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   return (
     <Screen isEdgeToEdge>
       <ScreenContent bounces={false} contentContainerStyle={styles.content}>
-        <AuthHero isPhotoShown={!isShortScreen && !isKeyboardVisible}>
+        <AuthHero isPhotoShown={!isShortWindow && !isKeyboardVisible}>
           <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
         </AuthHero>
         <IconTile icon={isSuccess ? MailCheck : KeyRound} tone={isSuccess ? 'success' : 'accent'} size={56} />

@@ -10,8 +10,8 @@ import { Column, Row } from '../components/common/layout';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
-import { useIsShortScreen } from '../components/common/useIsShortScreen';
 import { spacing } from '../constants/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { getErrorMessage } from '../i18n/labels';
 import { authApi } from '../services/api/authApi';
 import { getApiError, type ApiError } from '../services/api/errors';
@@ -25,7 +25,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { websiteUrl } = useServices();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const { user, interruptionCode } = useAppSelector(state => state.session);
   const [signIn, { error, isLoading, reset }] = authApi.useSignInMutation();
   const [email, setEmail] = useState(user?.email ?? '');
@@ -53,17 +53,17 @@ export function SignInScreen() {
   return (
     <Screen isEdgeToEdge>
       <ScreenContent bounces={false} contentContainerStyle={styles.content}>
-        <AuthHero isPhotoShown={!(isShortScreen && noticeCode)}>
+        <AuthHero isPhotoShown={!(isShortWindow && noticeCode)}>
           <Logo />
         </AuthHero>
         {noticeCode ? (
           <SignInNotice code={noticeCode} />
         ) : (
           <Column gap="sm">
-            <AppText variant={isShortScreen ? 'titleLarge' : 'display'} role="heading">
+            <AppText variant={isShortWindow ? 'titleLarge' : 'display'} role="heading">
               {t('auth.headline')}
             </AppText>
-            {!isShortScreen && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
+            {!isShortWindow && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
           </Column>
         )}
         <SignInForm

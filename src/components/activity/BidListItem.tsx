@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import upperFirst from 'lodash-es/upperFirst';
 import Ban from 'lucide-react-native/icons/ban';
 import User from 'lucide-react-native/icons/user';
 import Zap from 'lucide-react-native/icons/zap';
@@ -81,14 +82,14 @@ export const BidListItem = memo(function BidListItemView({ bid }: { bid: BidActi
         </Row>
       </Touchable>
       {isOutbid && (
-        <Row gap="lg">
+        <Row wrap style={styles.actions}>
           <Column accessible style={styles.price}>
             <AppText variant="caption" color="textSecondary">
               {t('common.currentBid')}
             </AppText>
             <AppText variant="numberSmall">{formatEur(getPriceEur(lot))}</AppText>
           </Column>
-          <Column fill>
+          <Column style={styles.button}>
             <BidAgainButton vehicle={vehicle} />
           </Column>
         </Row>
@@ -108,7 +109,7 @@ function LotTime({ lot }: { lot: LotState }) {
   }
   return (
     <AppText variant="caption" color="textTertiary">
-      {formatDayAndTime(lot.lotEndsAt)}
+      {upperFirst(formatDayAndTime(lot.lotEndsAt))}
     </AppText>
   );
 }
@@ -120,5 +121,7 @@ const styles = StyleSheet.create({
   details: { paddingRight: spacing.xs },
   bidder: { flex: 1 },
   amount: { flexShrink: 0 },
+  actions: { columnGap: spacing.lg },
+  button: { flexGrow: 1, maxWidth: '100%' },
   price: { minWidth: PHOTO_WIDTH, paddingLeft: spacing.xs },
 });

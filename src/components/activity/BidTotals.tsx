@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { BidSummary } from '../../services/api/schema';
-import { LabelledAmount } from '../bidding/LabelledAmount';
 import { AppText } from '../common/AppText';
+import { Row } from '../common/layout';
 import { ActivityTotal } from './ActivityTotal';
 
 export function BidTotals({ summary }: { summary: BidSummary | undefined }) {
@@ -19,8 +21,16 @@ export function BidTotals({ summary }: { summary: BidSummary | undefined }) {
 
 function CommitmentNote({ summary }: { summary: BidSummary }) {
   const { t } = useTranslation();
+  const { formatEur } = useFormatters();
   if (summary.atStakeEur > summary.committedEur) {
-    return <LabelledAmount label={t('activity.atStake')} amountEur={summary.atStakeEur} />;
+    return (
+      <Row wrap accessible gap="xs" style={styles.atStake}>
+        <AppText variant="caption" color="textSecondary" align="right">
+          {t('activity.atStake')}
+        </AppText>
+        <AppText variant="numberCaptionStrong">{formatEur(summary.atStakeEur)}</AppText>
+      </Row>
+    );
   }
   return (
     summary.leadingCount > 0 && (
@@ -30,3 +40,5 @@ function CommitmentNote({ summary }: { summary: BidSummary }) {
     )
   );
 }
+
+const styles = StyleSheet.create({ atStake: { justifyContent: 'flex-end', rowGap: 0 } });

@@ -6,7 +6,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getAlertText } from '../../i18n/alertText';
 import type { Formatters } from '../../i18n/formatters';
 import type { AlertResponse } from '../../services/api/schema';
-import { vehiclesApi } from '../../services/api/vehiclesApi';
 import { getServerTimeMs } from '../../services/realtime/serverClock';
 import { openAlert } from '../../store/alertThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -61,15 +60,10 @@ export function AlertListItem({ alert, isFirstInGroup, isLastInGroup, hasLotActi
             </AppText>
           </Column>
         </Touchable>
-        {hasLotActions && <LotActions vehicleId={alert.targetId} />}
+        {hasLotActions && <BidAgainRow alert={alert} style={styles.actions} />}
       </View>
     </View>
   );
-}
-
-function LotActions({ vehicleId }: { vehicleId: string }) {
-  const vehicle = vehiclesApi.useGetVehicleQuery(vehicleId).currentData;
-  return vehicle ? <BidAgainRow vehicle={vehicle} style={styles.actions} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -71,7 +71,7 @@ export function OutbidBannerContent({ alert }: { alert: AlertResponse }) {
           style={styles.dismiss}
         />
       </Row>
-      {vehicle && <BidAgainRow vehicle={vehicle} />}
+      <BidAgainRow alert={alert} />
     </>
   );
 }

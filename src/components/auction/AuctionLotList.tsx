@@ -14,6 +14,7 @@ import { Flag } from '../common/Flag';
 import { SectionHeader } from '../common/headers';
 import { Column, Row } from '../common/layout';
 import { PagedList } from '../common/PagedList';
+import { SelectionIcon } from '../common/SelectionIcon';
 import { SortButton } from '../vehicle/SortButton';
 import { VehicleListItem } from '../vehicle/VehicleListItem';
 import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
@@ -69,6 +70,7 @@ export function AuctionLotList({ auction, onRefresh }: Props) {
           <Chip
             label={t('auctions.includeEndedLots')}
             isSelected={isEndedSelected}
+            trailing={<SelectionIcon isSelected={isEndedSelected} />}
             onPress={() => setIsEndedSelected(!isEndedSelected)}
           />
         </Row>

@@ -11,6 +11,7 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
+import { ContactOperatorLink } from '../feedback/ContactOperatorLink';
 import { ClaimPhoto } from './ClaimPhoto';
 import { ClaimPhotoViewer } from './ClaimPhotoViewer';
 import { PhotoGrid, tileStyles } from './PhotoGrid';
@@ -56,6 +57,7 @@ export function ClaimCard({ claim }: { claim: ClaimResponse }) {
           ))}
         </PhotoGrid>
       )}
+      {claim.status === 'rejected' && <ContactOperatorLink label={t('claims.askAboutDecision')} />}
       {openPhotoIndex !== undefined && (
         <ClaimPhotoViewer
           urls={claim.photoUrls}

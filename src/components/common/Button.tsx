@@ -58,9 +58,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
   },
-  large: { minHeight: sizes.button, borderRadius: radii.button },
-  small: { minHeight: sizes.touchTarget, borderRadius: radii.input },
+  large: { minHeight: sizes.button, paddingHorizontal: spacing.xl, borderRadius: radii.button },
+  small: {
+    minHeight: sizes.touchTarget,
+    minWidth: 88,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.input,
+  },
 });

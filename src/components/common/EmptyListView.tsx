@@ -3,13 +3,13 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { SkeletonBlock } from './Skeleton';
-import { useIsShortScreen } from './useIsShortScreen';
 
 interface Props {
   icon: LucideIcon;
@@ -21,17 +21,17 @@ interface Props {
 }
 
 export function EmptyListView({ icon, tone = 'accent', title, message, children }: Props) {
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   return (
-    <Column gap="md" style={[styles.container, isShortScreen && styles.shortContainer]}>
+    <Column gap="md" style={[styles.container, isShortWindow && styles.shortContainer]}>
       <View aria-hidden style={styles.picture}>
-        {isShortScreen ? (
+        {isShortWindow ? (
           <IconTile icon={icon} tone={tone} size={48} />
         ) : (
           <Illustration icon={icon} tone={tone} />
         )}
       </View>
-      <AppText variant={isShortScreen ? 'titleMedium' : 'titleLarge'} role="heading" align="center">
+      <AppText variant={isShortWindow ? 'titleMedium' : 'titleLarge'} role="heading" align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useMessagePosition } from '../../hooks/useMessagePosition';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastDismissed } from '../../store/toastSlice';
 import { AppText } from './AppText';
@@ -11,17 +11,11 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 
 const TOAST_DURATION_MS = 3000;
-const TAB_BAR_CLEARANCE = sizes.tabBar + 2 * spacing.xxl;
 
 export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
-  const insets = useSafeAreaInsets();
-  // An outbid banner occupies the top of the screen.
-  const hasBanner = useAppSelector(state => state.alerts.bannerQueue.length > 0);
-  const position = hasBanner
-    ? { bottom: insets.bottom + TAB_BAR_CLEARANCE }
-    : { top: insets.top + sizes.touchTarget + spacing.xl };
+  const position = useMessagePosition();
 
   useEffect(() => {
     if (!toast) {

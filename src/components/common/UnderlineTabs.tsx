@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -8,11 +8,13 @@ import { Touchable } from './Touchable';
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
   const offsetsByValue = useRef(new Map<Value, number>());
-  useEffect(() => {
+
+  const scrollToSelectedTab = useCallback(() => {
     // Leaves part of the preceding tab in view.
     const x = Math.max(0, (offsetsByValue.current.get(value) ?? 0) - sizes.touchTarget);
     scrollRef.current?.scrollTo({ x, animated: false });
   }, [value]);
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
 
   return (
     <ScrollView
@@ -20,6 +22,7 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={scrollToSelectedTab}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -51,11 +54,11 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
-  content: { flexGrow: 1, justifyContent: 'space-between' },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

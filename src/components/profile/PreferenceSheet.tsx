@@ -1,8 +1,6 @@
 import isEqual from 'lodash-es/isEqual';
 import union from 'lodash-es/union';
 import xor from 'lodash-es/xor';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,8 +9,8 @@ import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
-import { Icon } from '../common/Icon';
 import { Row } from '../common/layout';
+import { SelectionIcon } from '../common/SelectionIcon';
 import { TextLink } from '../common/TextLink';
 
 export interface PreferenceSheetProps {
@@ -90,11 +88,6 @@ export function PreferenceSheet({
       {children}
     </BottomSheet>
   );
-}
-
-/** Both states have an icon, so that a press does not change the chip's width and move the others. */
-function SelectionIcon({ isSelected }: { isSelected: boolean }) {
-  return <Icon icon={isSelected ? Check : Plus} size={14} color={isSelected ? 'accent' : 'textTertiary'} />;
 }
 
 const styles = StyleSheet.create({ options: { columnGap: spacing.sm, rowGap: 0 } });

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column, Divider, Row } from '../common/layout';
 import { ValueRow } from '../common/ValueRow';
+import { ContactOperatorLink } from '../feedback/ContactOperatorLink';
 import { PurchaseStatusBadge } from './PurchaseStatusBadge';
 
 export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
@@ -37,6 +38,13 @@ export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
         valueVariant="bodyStrong"
       />
       {user && <ValueRow label={t('purchases.buyer')} value={user.companyName} valueVariant="bodyStrong" />}
+      {!purchase.paidAt && (
+        <>
+          <Divider />
+          <AppText color="textSecondary">{t('purchases.paymentText')}</AppText>
+          <ContactOperatorLink label={t('purchases.askAboutPayment')} />
+        </>
+      )}
     </Card>
   );
 }

@@ -30,19 +30,21 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
         <Column fill gap="xs" style={styles.text}>
           <AppText variant="bodyStrong">{`${getVehicleName(vehicle)} ${vehicle.variant}`}</AppText>
           <Row spread wrap gap="xs">
-            <Row gap="xs">
-              <Icon icon={Calendar} size={13} color="textSecondary" />
-              <AppText variant="caption" color="textSecondary">
-                {t('purchases.wonOn', { date: formatShortDate(purchase.wonAt) })}
+            <Column gap="xs" style={styles.status}>
+              <Row gap="xs">
+                <Icon icon={Calendar} size={13} color="textSecondary" />
+                <AppText variant="caption" color="textSecondary">
+                  {t('purchases.wonOn', { date: formatShortDate(purchase.wonAt) })}
+                </AppText>
+              </Row>
+              <PurchaseStatusBadge status={purchase.status} />
+            </Column>
+            <Column gap="xxs" style={styles.price}>
+              <AppText variant="numberSmall">{formatEur(purchase.priceEur)}</AppText>
+              <AppText variant="captionSmall" color="textTertiary">
+                {t(`purchases.vatNote.${vehicle.vatRegime}`)}
               </AppText>
-            </Row>
-            <AppText variant="numberSmall">{formatEur(purchase.priceEur)}</AppText>
-          </Row>
-          <Row spread wrap gap="xs">
-            <PurchaseStatusBadge status={purchase.status} />
-            <AppText variant="captionSmall" color="textTertiary">
-              {t(`purchases.vatNote.${vehicle.vatRegime}`)}
-            </AppText>
+            </Column>
           </Row>
         </Column>
       </Row>
@@ -52,5 +54,7 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
 
 const styles = StyleSheet.create({
   photo: { width: 96, height: 76, borderRadius: radii.thumbnail },
+  status: { alignItems: 'flex-start', maxWidth: '100%' },
+  price: { alignItems: 'flex-end', flexGrow: 1 },
   text: { paddingRight: spacing.xs },
 });

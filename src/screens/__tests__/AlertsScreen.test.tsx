@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAlert } from '../../../dev/fakes/alertRecords';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildVehicle } from '../../../dev/fakes/records';
 import { createInboxApi, getCurrentRoute, sendAlertEvent } from '../../../dev/testing/alerts';
+import { pressButton } from '../../../dev/testing/bidding';
 import { setNetworkType } from '../../../dev/testing/device';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 const path = 'alerts';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
 
 function getHeadings() {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
@@ -74,6 +70,15 @@ test('offers to bid again once per lot, at the current minimum', async () => {
   expect(screen.getAllByRole('button', { name: 'Bid again €8,600' })).toHaveLength(1);
 });
 
+test('marks an alert as read when the user bids again from its row', async () => {
+  const lot = buildVehicle({ bidStatus: 'outbid' });
+  const alerts = [buildAlert('outbid', { lot })];
+  await renderApp({ path, api: createInboxApi(alerts).on('get', '/vehicles/{vehicle_id}', () => lot) });
+  await advanceTime(100);
+  await pressButton(/^Bid again/);
+  expect(alerts[0].read).toBe(true);
+});
+
 test('lists a muted alert at once, without a notification', async () => {
   const alerts = [];
   const { services } = await renderApp({ path, api: createInboxApi(alerts) });
@@ -94,7 +99,7 @@ test('shows a skeleton while loading', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
-test('leads from the empty inbox to the search', async () => {
+test('opens the search from the empty inbox', async () => {
   await renderApp({ path, api: createInboxApi() });
   await pressButton('Search vehicles');
   expect(getCurrentRoute().name).toBe('Search');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAuction } from '../../../dev/fakes/auctionRecords';
 import { buildVehicle } from '../../../dev/fakes/records';
+import { pressButton } from '../../../dev/testing/bidding';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 import type { AuctionDetail } from '../../services/api/schema';
 
@@ -26,8 +27,7 @@ test.each([
 
 test('lists the open lots in the chosen order', async () => {
   const { getLotQuery } = await renderAuction();
-  fireEvent.press(screen.getByRole('button', { name: /Sort by/ }));
-  await advanceTime(400);
+  await pressButton(/Sort by/);
   fireEvent.press(screen.getByRole('radio', { name: 'Lowest price' }));
   await advanceTime(400);
   expect(getLotQuery()).toMatchObject({

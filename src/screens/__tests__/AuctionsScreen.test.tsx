@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAuction } from '../../../dev/fakes/auctionRecords';
 import { formatTimeFromNow } from '../../../dev/fakes/records';
+import { pressButton } from '../../../dev/testing/bidding';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 import type { AuctionCard } from '../../services/api/schema';
 
@@ -37,10 +38,9 @@ test('filters by the selected country', async () => {
   });
 });
 
-test('leads from an empty Live tab to the upcoming auctions', async () => {
+test('opens the upcoming auctions from an empty Live tab', async () => {
   await renderAuctions(() => buildAuction({ status: 'upcoming', startsAt: formatTimeFromNow(600) }));
-  fireEvent.press(screen.getByRole('button', { name: 'See upcoming auctions' }));
-  await advanceTime(100);
+  await pressButton('See upcoming auctions');
   expect(screen.getByRole('link', { name: /Utrecht Lease Returns/ })).toHaveTextContent(/Starts in/);
 });
 

@@ -3,6 +3,7 @@ import { Image } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildClaim, buildPurchase } from '../../../dev/fakes/purchaseRecords';
 import { buildUser } from '../../../dev/fakes/records';
+import { pressButton } from '../../../dev/testing/bidding';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 
 const DESCRIPTION = buildClaim().description;
@@ -16,11 +17,6 @@ const buildPhotos = count =>
   }));
 const getSentForms = api => api.findRequests('post', '/purchases/vehicle-1/claims').map(({ body }) => body);
 const getDescription = () => screen.getByLabelText('Description');
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
 
 function openPurchase({ handleClaim = ({ body }) => buildClaim({ id: body.getAll('id')[0] }), user } = {}) {
   const api = createFakeApi()

@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
-import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/bidding';
+import { createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 import { version } from '../../../package.json';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1000);
-}
 
 async function openProfile() {
   const api = createFakeApi()

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
-import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/bidding';
+import { createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 
 async function openScreen(handleRequest = () => '') {
   const api = createFakeApi().on('post', '/auth/forgot-password', handleRequest);
@@ -11,14 +12,9 @@ async function openScreen(handleRequest = () => '') {
   return api;
 }
 
-async function sendLink() {
-  fireEvent.press(screen.getByRole('button', { name: 'Send link' }));
-  await advanceTime(100);
-}
-
 test('requests a link for the address that was typed at sign-in', async () => {
   const api = await openScreen();
-  await sendLink();
+  await pressButton('Send link');
   expect(api.findRequests('post', '/auth/forgot-password')).toMatchObject([
     { body: { email: 'jonas@dealer.example', locale: 'en' } },
   ]);
@@ -27,7 +23,7 @@ test('requests a link for the address that was typed at sign-in', async () => {
 
 test('explains the rate limit', async () => {
   await openScreen(() => Promise.reject(new FakeApiError(429, 'rate_limited')));
-  await sendLink();
+  await pressButton('Send link');
   expect(screen.getByText(/^Too many links were requested/)).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAuction, buildRecommendation } from '../../../dev/fakes/auctionRecords';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
+import { pressButton } from '../../../dev/testing/bidding';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 
 function createHomeApi() {
@@ -23,9 +24,13 @@ function createHomeApi() {
     }));
 }
 
-test('greets the user by first name and counts the live auctions', async () => {
+test('greets the user by first name', async () => {
   await renderApp({ api: createHomeApi() });
   expect(screen.getByRole('heading', { name: /^Good \w+, Jonas$/ })).toBeOnTheScreen();
+});
+
+test('counts the live auctions of all countries', async () => {
+  await renderApp({ api: createHomeApi() });
   expect(screen.getByText(/9 auctions live/)).toBeOnTheScreen();
 });
 
@@ -65,17 +70,15 @@ test('loads after a retry when all requests failed', async () => {
   api.mode = 'refusing';
   await renderApp({ api });
   api.mode = 'normal';
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime(100);
+  await pressButton('Try again');
   expect(screen.getByRole('link', { name: /Volkswagen Golf/ })).toBeOnTheScreen();
 });
 
-test('leads to the preferences when no lot is open', async () => {
+test('opens the preferences when no lot is open', async () => {
   await renderApp({
     api: createHomeApi().on('get', '/recommendations', () => ({ items: [], nextCursor: null })),
   });
   expect(screen.getByRole('heading', { name: 'Nothing is on offer right now' })).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Choose your makes and countries' }));
-  await advanceTime(100);
+  await pressButton('Choose your makes and countries');
   expect(screen.getByRole('heading', { name: 'Profile and settings' })).toBeOnTheScreen();
 });

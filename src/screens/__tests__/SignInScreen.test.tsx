@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser } from '../../../dev/fakes/records';
-import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/bidding';
+import { createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 
 async function submitCredentials(email = 'jonas@dealer.example') {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await advanceTime(100);
+  await pressButton('Sign in');
 }
 
 test('stores the token after a successful sign-in', async () => {

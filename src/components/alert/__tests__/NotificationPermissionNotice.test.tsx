@@ -9,13 +9,13 @@ async function renderProfile(pushState) {
   return services.push;
 }
 
-test('leads to the system settings when permission is denied', async () => {
+test('opens the system settings when permission is denied', async () => {
   const push = await renderProfile({ permission: 'denied' });
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
   expect(push.openedSettings).toEqual(['permission']);
 });
 
-test('goes when the user returns with permission granted', async () => {
+test('is removed when the user returns with permission granted', async () => {
   const push = await renderProfile({ permission: 'denied' });
   expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
   act(() => setAppState('background'));
@@ -32,7 +32,7 @@ test('asks for permission, and shows the hint after a refusal', async () => {
   expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
 });
 
-test('leads to the alarm settings when reminders may be late', async () => {
+test('opens the alarm settings when reminders may be late', async () => {
   const push = await renderProfile({ isExactAlarmAllowed: false });
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
   expect(push.openedSettings).toEqual(['exactAlarm']);

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAlert } from '../../../../dev/fakes/alertRecords';
 import { buildUser, buildVehicle } from '../../../../dev/fakes/records';
 import { createInboxApi, getCurrentRoute, sendAlertEvent } from '../../../../dev/testing/alerts';
+import { pressButton } from '../../../../dev/testing/bidding';
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 
 const OUTBID_LOT = { version: 3, bidStatus: 'outbid', currentBidEur: 8100, minimumBidEur: 8200 };
@@ -20,11 +21,6 @@ async function renderBanner(configureServices?) {
 async function sendLotState({ sockets }, overrides) {
   act(() => sockets.sendMessage({ type: 'lots', lots: [buildVehicle(overrides)] }));
   await advanceTime(100);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 function isBannerShown() {
@@ -52,7 +48,7 @@ test('opens the vehicle', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'VehicleDetail', params: { vehicleId: 'vehicle-1' } });
 });
 
-test('follows the price', async () => {
+test('updates the current bid', async () => {
   await sendLotState(await renderBanner(), { ...OUTBID_LOT, version: 4, currentBidEur: 9000 });
   expect(screen.getByText('Now €9,000 · Yours €8,000')).toBeOnTheScreen();
 });
@@ -60,7 +56,7 @@ test('follows the price', async () => {
 test.each([
   ['the company leads again', { bidStatus: 'leading', currentBidEur: 8200 }],
   ['the lot is withdrawn', { bidStatus: 'lost', status: 'withdrawn' }],
-])('goes when %s', async (_, lot) => {
+])('is dismissed when %s', async (_, lot) => {
   await sendLotState(await renderBanner(), { ...lot, version: 4 });
   expect(isBannerShown()).toBe(false);
 });
@@ -86,7 +82,7 @@ test('shows several lots one after another', async () => {
   expect(screen.getByText('Opel Astra')).toBeOnTheScreen();
 });
 
-test('leads to all bids when several lots are outbid', async () => {
+test('opens all bids when several lots are outbid', async () => {
   await sendAlertEvent(await renderBanner(), buildAlert('outbid', SECOND_LOT));
   await pressButton('Outbid on 1 more lot');
   expect([getCurrentRoute().name, isBannerShown()]).toEqual(['Activity', false]);
