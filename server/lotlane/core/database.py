@@ -12,9 +12,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-CONNECTION_TIMEOUT_SEC = 3
-# Both ends drop a TCP connection whose peer is unreachable for this long, which also releases its locks.
-PEER_TIMEOUT_SEC = 10
+from lotlane.core.database_connections import open_connection
+
+POOL_TIMEOUT_SEC = 3
 
 
 class Base(DeclarativeBase):
@@ -46,31 +46,15 @@ def build_driver_url(database_url: str) -> URL:
 
 class Database:
     def __init__(self, database_url: str, pool_size: int, statement_timeout_sec: int) -> None:
-        session_settings = {
-            "timezone": "UTC",
-            "jit": "off",
-            # With the leader, one process for each of the four scans of a search summary.
-            "max_parallel_workers_per_gather": 3,
-            "statement_timeout": f"{statement_timeout_sec}s",
-            "tcp_keepalives_idle": CONNECTION_TIMEOUT_SEC,
-            "tcp_keepalives_interval": CONNECTION_TIMEOUT_SEC,
-            "tcp_user_timeout": f"{PEER_TIMEOUT_SEC}s",
-        }
         self.engine = create_async_engine(
             build_driver_url(database_url),
+            async_creator=lambda: open_connection(database_url, statement_timeout_sec),
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
             pool_size=pool_size,
             max_overflow=0,
-            pool_timeout=CONNECTION_TIMEOUT_SEC,
+            pool_timeout=POOL_TIMEOUT_SEC,
             hide_parameters=True,
-            connect_args={
-                "connect_timeout": CONNECTION_TIMEOUT_SEC,
-                "keepalives_idle": CONNECTION_TIMEOUT_SEC,
-                "keepalives_interval": CONNECTION_TIMEOUT_SEC,
-                "tcp_user_timeout": PEER_TIMEOUT_SEC * 1000,
-                "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
-            },
         )
         self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
         self._free_connections = asyncio.Semaphore(pool_size)
@@ -91,10 +75,10 @@ class Database:
     async def _reserve_connection(self) -> AsyncIterator[None]:
         """Serve callers in arrival order. The pool alone lets new callers starve a waiting one."""
         try:
-            async with asyncio.timeout(CONNECTION_TIMEOUT_SEC):
+            async with asyncio.timeout(POOL_TIMEOUT_SEC):
                 await self._free_connections.acquire()
         except TimeoutError:
-            raise exc.TimeoutError(f"No connection was free within {CONNECTION_TIMEOUT_SEC} s") from None
+            raise exc.TimeoutError(f"No connection was free within {POOL_TIMEOUT_SEC} s") from None
         try:
             yield
         finally:

@@ -22,6 +22,9 @@ from lotlane.realtime.publishing import publish_lots
 
 StoredRow = Row[*tuple[Any, ...]]
 
+# With RETURNING, SQLAlchemy sends one statement per page, and each page has its own time limit.
+INSERT_VEHICLES = insert(Vehicle).returning(Vehicle.id).execution_options(insertmanyvalues_page_size=100)
+
 
 async def publish_vehicles(
     context: AppContext, auction_id: UUID, vehicles: list[VehicleInput]
@@ -124,7 +127,7 @@ async def insert_vehicles(
         for vehicle in vehicles
     ]
     try:
-        await connection.execute(insert(Vehicle), rows)
+        await connection.execute(INSERT_VEHICLES, rows)
     except IntegrityError:
         raise ApiError(
             ErrorCode.LOT_NOT_EDITABLE,

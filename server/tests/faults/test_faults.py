@@ -106,6 +106,21 @@ async def test_postgres_restart_gives_503_and_then_recovers(deployment, traffic,
     await traffic.finish_and_verify()
 
 
+async def test_frozen_postgres_gives_503_and_then_recovers(deployment, traffic, http_client):
+    await deployment.expire_lots(traffic.lot_ids[:1])
+    deployment.postgres.suspend()
+    try:
+        responses = await asyncio.gather(*(http_client.get(f"{api.url}/health") for api in deployment.apis))
+        await traffic.wait_until(lambda: traffic.status_counts[503] > 0, "a bid gets 503")
+    finally:
+        deployment.postgres.resume()
+
+    assert [response.status_code for response in responses] == [503, 503]
+    await traffic.wait_for_accepted_bids()
+    await deployment.wait_until_ready()
+    await traffic.finish_and_verify()
+
+
 async def test_mail_is_sent_once_after_smtp_returns(deployment, traffic, http_client):
     response = await http_client.post(
         f"{deployment.apis[0].url}/feedback", json={"message": "Hello"}, headers=traffic.buyers[0].headers

@@ -7,6 +7,8 @@ import subprocess
 import tempfile
 from pathlib import Path
 
+import psycopg
+
 from dev.api_processes import HOST, find_free_port
 
 
@@ -48,6 +50,20 @@ class PostgresServer:
 
     def stop(self):
         self._run_program("pg_ctl", "stop", "--mode=fast")
+
+    def suspend(self):
+        """Keep the connections open and answer nothing. The postmaster stops first, since it forks."""
+        postmaster_pid = int((self._data_directory / "postmaster.pid").read_text().split()[0])
+        with psycopg.connect(self.url) as connection:
+            os.kill(postmaster_pid, signal.SIGSTOP)
+            rows = connection.execute("SELECT pid FROM pg_stat_activity").fetchall()
+        self._suspended_pids = [*(pid for (pid,) in rows), postmaster_pid]
+        for pid in self._suspended_pids:
+            os.kill(pid, signal.SIGSTOP)
+
+    def resume(self):
+        for pid in self._suspended_pids:
+            os.kill(pid, signal.SIGCONT)
 
     def read_log(self):
         return self._log_path.read_text()
