@@ -5,16 +5,16 @@ from calendar import monthrange
 from datetime import date
 
 FROM_WORDS = "from|since|ab|seit|von|depuis|vanaf|desde|dal|od"
-TO_WORDS = "until|up to|to|under|max|bis|unter|jusqu'en|jusqu'a|tot|hasta|fino al?|al|do"
+TO_WORDS = "until|up to|to|under|bis|unter|jusqu'en|jusqu'a|tot|hasta|fino al?|al|do"
 
 # `2020`, `03/2020`, `from 2019`, `2019+` or `bis 2021`
 DATE_PATTERN = re.compile(
     rf"\b(?:(?P<from_word>{FROM_WORDS})\s+|(?P<to_word>{TO_WORDS})\s+)?"
     r"(?:(?P<month>0?[1-9]|1[0-2])[./])?(?P<year>19[5-9]\d|20[0-4]\d)\b(?P<plus>\s*\+)?"
 )
-# `100000 km`, `max 100.000km`, `100 tkm` or `100k`
+# `100000 km`, `max 100.000km`, `100 tkm` or `100k`. In `s-max 100k`, the word `max` belongs to the model.
 MILEAGE_PATTERN = re.compile(
-    rf"\b(?:(?:{TO_WORDS})\s+)?"
+    rf"\b(?:(?:{TO_WORDS}|(?<!-)max)\s+)?"
     r"(?:(?P<km>\d{1,3}[., ']\d{3}|\d{4,6})\s*km|(?P<thousands>\d{2,3})(?:\s*tkm|k km|k))\b"
 )
 

@@ -93,6 +93,23 @@ async def test_typed_mileage_is_a_maximum(factory, buyer, query):
     assert [item["id"] for item in (await buyer.get_json("/vehicles", query=query))["items"]] == [expected_id]
 
 
+@pytest.mark.parametrize("query", ["ford s-max 2019", "Ford S Max 2019", "s-max 2019 max 100.000 km"])
+async def test_max_in_a_model_name_does_not_open_the_period(factory, buyer, query):
+    expected_id = await factory.create_lot(make="Ford", model="S-Max", firstRegistration="2019-05-01")
+    await factory.create_lot(make="Ford", model="S-Max", firstRegistration="2018-05-01")
+
+    assert [item["id"] for item in (await buyer.get_json("/vehicles", query=query))["items"]] == [expected_id]
+
+
+async def test_max_before_a_mileage_stays_in_the_model_name(factory, buyer):
+    expected_id = await factory.create_lot(make="Ford", model="C-Max")
+    await factory.create_lot(make="Mercedes-Benz", model="C-Class")
+
+    page = await buyer.get_json("/vehicles", query="c-max 100.000 km")
+
+    assert [item["id"] for item in page["items"]] == [expected_id]
+
+
 async def test_model_name_after_its_make_is_not_a_body_type(factory, buyer):
     await factory.create_lot(make="Volkswagen", model="Caddy", bodyType="van")
 
