@@ -7,7 +7,7 @@ from lotlane.accounts.authentication import Buyer, require_active_company
 from lotlane.accounts.models import Company, User, UserSession
 from lotlane.accounts.passwords import verify_password
 from lotlane.accounts.schemas import SessionResponse, SignInRequest, UserResponse
-from lotlane.accounts.tokens import create_access_token
+from lotlane.accounts.tokens import TOKEN_LIFETIME, create_access_token
 from lotlane.core.context import AppContext
 from lotlane.core.errors import ApiError, ErrorCode
 from lotlane.core.rate_limits import RateLimit
@@ -35,6 +35,12 @@ async def create_session(connection: AsyncConnection, user_id: UUID) -> UUID:
     return session_id
 
 
+async def delete_expired_sessions(connection: AsyncConnection, user_id: UUID) -> None:
+    """Also deletes their device tokens."""
+    has_expired = UserSession.renewed_at < func.now() - TOKEN_LIFETIME
+    await connection.execute(delete(UserSession).where(UserSession.user_id == user_id, has_expired))
+
+
 async def sign_in(context: AppContext, request: SignInRequest, client_address: str) -> SessionResponse:
     # Counting per e-mail and address locks out neither a colleague nor the same user elsewhere.
     rate_limit_subject = f"{request.email} {client_address}"
@@ -50,6 +56,7 @@ async def sign_in(context: AppContext, request: SignInRequest, client_address: s
     require_active_company(account.status)
 
     async with context.database.connect() as connection:
+        await delete_expired_sessions(connection, account.id)
         session_id = await create_session(connection, account.id)
         user = await load_user(connection, account.id)
     return SessionResponse(access_token=create_access_token(context.settings, session_id), user=user)

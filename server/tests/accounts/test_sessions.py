@@ -1,8 +1,12 @@
 import time
+from datetime import timedelta
 
 import pytest
+from sqlalchemy import func, select, update
 
+from lotlane.accounts.models import UserSession
 from lotlane.accounts.tokens import TOKEN_LIFETIME
+from tests.support.database import execute_statement
 
 PASSWORD = "correct horse battery"
 
@@ -70,3 +74,14 @@ async def test_token_that_was_accepted_before_still_expires(buyer, monkeypatch):
     expired_at_sec = time.time() + TOKEN_LIFETIME.total_seconds() + 1
     monkeypatch.setattr(time, "time", lambda: expired_at_sec)
     assert (await buyer.get("/me")).json()["code"] == "invalid_token"
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(29, 2), (31, 1)])
+async def test_sign_in_deletes_the_users_expired_sessions(context, factory, client, age_days, expected_count):
+    buyer = await factory.create_buyer(password=PASSWORD)
+    renewed_at = func.now() - timedelta(days=age_days)
+    await execute_statement(context, update(UserSession).values(renewed_at=renewed_at))
+
+    await sign_in(client, buyer.email)
+
+    assert len((await execute_statement(context, select(UserSession.id))).all()) == expected_count
