@@ -6,12 +6,13 @@ from functools import cache
 import structlog
 from celery import Celery
 from redis import RedisError
-from sqlalchemy import exc, func, select
+from sqlalchemy import exc
 
 from lotlane.alerts.tasks import JOBS as ALERT_JOBS
 from lotlane.auction_overview.tasks import JOBS as AUCTION_JOBS
 from lotlane.bidding.tasks import JOBS as BIDDING_JOBS
 from lotlane.bookings.tasks import JOBS as BOOKING_JOBS
+from lotlane.core.advisory_locks import try_advisory_lock
 from lotlane.core.context import AppContext, create_context
 from lotlane.core.jobs import JOB_STATEMENT_TIMEOUT_SEC, Job
 from lotlane.core.logging import configure_logging
@@ -36,9 +37,8 @@ async def run_exclusive_job(context: AppContext, job: Job) -> None:
     This only keeps processes free. The lock ends with its own connection, so a job that must never overlap
     itself also locks in the transaction of its writes.
     """
-    lock_key = func.hashtext(f"job:{job.run.__name__}")
     async with context.database.begin() as connection:
-        if await connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        if await try_advisory_lock(connection, f"job:{job.run.__name__}"):
             await job.run(context)
 
 

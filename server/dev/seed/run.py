@@ -36,7 +36,7 @@ async def seed_missing_data(context: AppContext) -> None:
     if auction_count == 0:
         await seed_closed_auctions(context, users)
         await seed_past_sales(context, users)
-        await seed_tariffs(context, users)
+        await seed_tariffs(context)
         await seed_bookings(context, users)
         await seed_purchases(context, users)
         await seed_favourites(context, users)

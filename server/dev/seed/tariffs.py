@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from decimal import Decimal
 from itertools import product
 
-from dev.seed.accounts import SeedUsers, build_seed_id
+from dev.seed.accounts import build_seed_id
 from lotlane.core.context import AppContext
 from lotlane.transport.schemas import TariffInput
 from lotlane.transport.tariffs import upsert_tariff
@@ -25,7 +25,7 @@ def get_route_rates(from_country: str, to_country: str) -> tuple[int, str, int]:
     return 250, "0.54", 11
 
 
-async def seed_tariffs(context: AppContext, users: SeedUsers) -> None:
+async def seed_tariffs(context: AppContext) -> None:
     year = datetime.now(UTC).year
     for from_country, to_country in ROUTES:
         base_eur, per_km_eur, lead_days = get_route_rates(from_country, to_country)

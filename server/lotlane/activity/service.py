@@ -94,7 +94,7 @@ async def load_items(
         select(highest_bid).join_from(Vehicle, highest_bid, true()).where(in_page)
     )
     card_rows = await connection.execute(select_vehicle_cards(buyer).where(in_page))
-    cards = {card.id: card for card in await build_vehicle_cards(context, connection, buyer, card_rows.all())}
+    cards = {card.id: card for card in build_vehicle_cards(context, buyer, card_rows.all())}
     items = [
         BidActivityItem.model_validate(row._asdict() | {"vehicle": cards[row.vehicle_id]}) for row in bid_rows
     ]

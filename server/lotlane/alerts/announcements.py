@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from lotlane.accounts.models import Company, CompanyStatus, User
 from lotlane.alerts.models import Alert, AlertType, AuctionAnnouncement
 from lotlane.auctions.models import Auction, LotStatus, Vehicle
+from lotlane.core.advisory_locks import try_advisory_lock
 from lotlane.core.context import AppContext
 
 AUCTIONS_PER_RUN = 10
 
-TRY_ANNOUNCEMENT_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("announce_new_auctions")))
 
 # A correlated subquery instead of EXISTS, which the planner may turn into a scan of all open lots.
 FIRST_OPEN_LOT_ID = (
@@ -41,8 +41,8 @@ CLAIM_NEW_AUCTIONS = (
 
 async def announce_new_auctions(context: AppContext) -> None:
     async with context.database.begin() as connection:
-        # One run at a time, so that large announcements occupy only one worker process.
-        if not await connection.scalar(TRY_ANNOUNCEMENT_LOCK):
+        # A concurrent run would claim the same auctions.
+        if not await try_advisory_lock(connection, "announce_new_auctions"):
             return
         if auction_ids := (await connection.scalars(CLAIM_NEW_AUCTIONS)).all():
             await insert_new_auction_alerts(connection, auction_ids)

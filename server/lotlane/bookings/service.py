@@ -20,6 +20,7 @@ from lotlane.core.context import AppContext
 from lotlane.core.errors import ApiError, ErrorCode, NotFoundError
 from lotlane.core.pagination import Page, PageRequest, SortOrder, fetch_page
 from lotlane.purchases.models import Purchase
+from lotlane.purchases.service import load_own_purchase
 from lotlane.transport.models import TransportQuote
 
 NEWEST_FIRST = SortOrder("newest_order", [TransportOrder.booked_at, TransportOrder.id], is_descending=True)
@@ -28,25 +29,13 @@ SELECT_ORDERS: Select[*tuple[Any, ...]] = select(
 ).join_from(TransportOrder, TransportQuote)
 
 
-async def load_purchase(
-    connection: AsyncConnection, buyer: Buyer, purchase_id: UUID, *, lock: bool = False
-) -> Row[*tuple[Any, ...]]:
-    statement = select(Purchase.status, Purchase.vehicle_id).where(
-        Purchase.id == purchase_id, Purchase.company_id == buyer.company_id
-    )
-    purchase = (await connection.execute(statement.with_for_update() if lock else statement)).first()
-    if purchase is None:
-        raise NotFoundError("Purchase", purchase_id)
-    return purchase
-
-
 async def find_order(connection: AsyncConnection, purchase_id: UUID) -> Row[*tuple[Any, ...]] | None:
     return (await connection.execute(SELECT_ORDERS.where(TransportOrder.purchase_id == purchase_id))).first()
 
 
 async def get_booking(context: AppContext, buyer: Buyer, purchase_id: UUID) -> TransportBooking:
     async with context.database.connect() as connection:
-        purchase = await load_purchase(connection, buyer, purchase_id)
+        purchase = await load_own_purchase(connection, buyer, purchase_id)
         order = await find_order(connection, purchase_id)
     return TransportBooking(
         order=TransportOrderResponse.model_validate(order) if order else None,
@@ -92,7 +81,7 @@ async def book_transport(
 ) -> TransportOrderResponse:
     """Create or replace the order. A repeated request returns the stored order, even after a deadline."""
     async with context.database.begin() as connection:
-        purchase = await load_purchase(connection, buyer, purchase_id, lock=True)
+        purchase = await load_own_purchase(connection, buyer, purchase_id, for_update=True)
         stored = await find_order(connection, purchase_id)
         if stored and TransportOrderInput.model_validate(stored).model_dump() == order.model_dump():
             return TransportOrderResponse.model_validate(stored)

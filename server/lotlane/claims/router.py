@@ -7,7 +7,7 @@ from fastapi.responses import FileResponse
 from lotlane.accounts.authentication import CurrentBuyer
 from lotlane.claims import service
 from lotlane.claims.photos import PhotoSize
-from lotlane.claims.schemas import MAX_PHOTO_COUNT, ClaimResponse
+from lotlane.claims.schemas import MAX_PHOTO_COUNT, ClaimNotAllowedResponse, ClaimResponse
 from lotlane.claims.upload import MAX_BODY_BYTES, ClaimBody, build_openapi_body
 from lotlane.core.context import Context
 from lotlane.core.pagination import Page, Paging
@@ -22,7 +22,7 @@ router = APIRouter(tags=["claims"])
 @router.post(
     "/purchases/{purchase_id}/claims",
     status_code=201,
-    responses={409: {"model": service.ClaimNotAllowedResponse}},
+    responses={409: {"model": ClaimNotAllowedResponse}},
     max_body_size=MAX_BODY_BYTES,
     openapi_extra=build_openapi_body(),
 )

@@ -6,7 +6,9 @@ from fastapi import UploadFile
 from pydantic import BeforeValidator, Field, StringConstraints
 
 from lotlane.claims.models import ClaimCategory, ClaimStatus
+from lotlane.core.errors import ErrorResponse
 from lotlane.core.schemas import LongText, Schema
+from lotlane.purchases.rules import ClaimRestriction
 
 MAX_PHOTO_COUNT = 10
 MIN_DESCRIPTION_LENGTH = 20
@@ -38,6 +40,11 @@ class ClaimResponse(Schema):
     status: ClaimStatus
     created_at: datetime
     decided_at: datetime | None
+
+
+class ClaimNotAllowedResponse(ErrorResponse):
+    # Null if the claim's id belongs to a claim of another purchase.
+    claim_restriction: ClaimRestriction | None
 
 
 class ClaimUpdate(Schema):

@@ -5,29 +5,25 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, func, select, update
+from sqlalchemy import Row, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlane.accounts.authentication import Buyer
 from lotlane.claims.models import Claim
 from lotlane.claims.photos import PhotoSize, get_photo_directory, get_photo_path, store_photos
-from lotlane.claims.schemas import ClaimRequest, ClaimResponse
+from lotlane.claims.schemas import ClaimNotAllowedResponse, ClaimRequest, ClaimResponse
 from lotlane.core.context import AppContext
-from lotlane.core.errors import ApiError, ErrorCode, ErrorResponse, NotFoundError
+from lotlane.core.errors import ApiError, ErrorCode, NotFoundError
 from lotlane.core.pagination import Page, PageRequest, SortOrder, fetch_page
 from lotlane.core.storage import delete_directory
 from lotlane.purchases.models import Purchase, PurchaseStatus
 from lotlane.purchases.rules import ClaimRestriction, find_claim_restriction
+from lotlane.purchases.service import load_own_purchase
 
 ClaimRow = Row[*tuple[Any, ...]]
 
 NEWEST_FIRST = SortOrder("newest_claim", [Claim.created_at, Claim.id], is_descending=True)
-
-
-class ClaimNotAllowedResponse(ErrorResponse):
-    # Null if the claim's id belongs to a claim of another purchase.
-    claim_restriction: ClaimRestriction | None
 
 
 class ClaimNotAllowedError(ApiError):
@@ -42,23 +38,11 @@ def build_claim(row: ClaimRow, path_prefix: str = "") -> ClaimResponse:
     return ClaimResponse(**row._asdict(), photo_urls=photo_urls, thumbnail_urls=thumbnail_urls)
 
 
-async def load_purchase(
-    connection: AsyncConnection, buyer: Buyer, purchase_id: UUID, *, is_locked: bool = False
-) -> Row[*tuple[Any, ...]]:
-    statement = select(Purchase.status, Purchase.delivered_at, func.now().label("read_at")).where(
-        Purchase.id == purchase_id, Purchase.company_id == buyer.company_id
-    )
-    purchase = (await connection.execute(statement.with_for_update() if is_locked else statement)).first()
-    if purchase is None:
-        raise NotFoundError("Purchase", purchase_id)
-    return purchase
-
-
 async def check_submission(
     connection: AsyncConnection, buyer: Buyer, purchase_id: UUID, claim_id: UUID
 ) -> ClaimRow | None:
     """Lock the purchase. Return the stored claim of a retry, or None if a new claim is allowed."""
-    purchase = await load_purchase(connection, buyer, purchase_id, is_locked=True)
+    purchase = await load_own_purchase(connection, buyer, purchase_id, for_update=True)
     statement = select(Claim).where(Claim.id == claim_id, Claim.purchase_id == purchase_id)
     if stored_claim := (await connection.execute(statement)).first():
         return stored_claim
@@ -121,7 +105,7 @@ async def list_claims(
 ) -> Page[ClaimResponse]:
     statement = select(Claim).where(Claim.purchase_id == purchase_id)
     async with context.database.connect() as connection:
-        await load_purchase(connection, buyer, purchase_id)
+        await load_own_purchase(connection, buyer, purchase_id)
         rows, next_cursor = await fetch_page(connection, statement, NEWEST_FIRST, page)
     return Page(items=[build_claim(row) for row in rows], next_cursor=next_cursor)
 

@@ -27,7 +27,7 @@ async def list_favourites(context: AppContext, buyer: Buyer, page: PageRequest) 
     async with context.database.connect() as connection:
         rows, next_cursor = await fetch_page(connection, statement, FAVOURITE_ORDER, page)
         total_count = (await connection.execute(select(func.count()).where(is_own))).scalar_one()
-        cards = await build_vehicle_cards(context, connection, buyer, rows)
+    cards = build_vehicle_cards(context, buyer, rows)
     return FavouritePage(items=cards, next_cursor=next_cursor, total_count=total_count)
 
 

@@ -8,6 +8,7 @@ from typing import Any
 import structlog
 from sqlalchemy import Row, delete, func, select, update
 
+from lotlane.core.advisory_locks import try_advisory_lock
 from lotlane.core.context import AppContext
 from lotlane.mail.models import OutgoingMail
 
@@ -15,8 +16,6 @@ logger = structlog.get_logger()
 
 RETRY_DELAYS_SEC = [5, 15, 30, 60, 120, 300]
 
-# One run sends at a time, so that a slow SMTP server occupies one worker process and never delays closing.
-TRY_LOCK_OUTBOX = select(func.pg_try_advisory_xact_lock(func.hashtext(OutgoingMail.__tablename__)))
 DELETE_EXPIRED_MAIL = delete(OutgoingMail).where(OutgoingMail.expires_at <= func.now())
 SELECT_NEXT_MAIL = (
     select(OutgoingMail)
@@ -49,7 +48,8 @@ def build_message(sender: str, mail: Row[*tuple[Any, ...]]) -> EmailMessage:
 async def send_next_mail(context: AppContext) -> bool:
     """Return whether a mail was sent."""
     async with context.database.begin() as connection:
-        if not await connection.scalar(TRY_LOCK_OUTBOX):
+        # A concurrent run would send the same mail.
+        if not await try_advisory_lock(connection, OutgoingMail.__tablename__):
             return False
         await connection.execute(DELETE_EXPIRED_MAIL)
         mail = (await connection.execute(SELECT_NEXT_MAIL)).first()

@@ -20,6 +20,19 @@ from lotlane.vehicles.cards import VehicleCard, build_vehicle_cards, select_vehi
 NEWEST_FIRST = SortOrder("newest_purchase", [Purchase.won_at, Purchase.id], is_descending=True)
 
 
+async def load_own_purchase(
+    connection: AsyncConnection, buyer: Buyer, purchase_id: UUID, *, for_update: bool = False
+) -> Row[*tuple[Any, ...]]:
+    """Return the purchase's columns and the database clock as `read_at`. Another company's is not found."""
+    statement = select(Purchase, func.now().label("read_at")).where(
+        Purchase.id == purchase_id, Purchase.company_id == buyer.company_id
+    )
+    purchase = (await connection.execute(statement.with_for_update() if for_update else statement)).first()
+    if purchase is None:
+        raise NotFoundError("Purchase", purchase_id)
+    return purchase
+
+
 def select_purchases(buyer: Buyer) -> Select[*tuple[Any, ...]]:
     return (
         select_vehicle_cards(buyer)
@@ -58,25 +71,25 @@ def build_purchase(row: Row[*tuple[Any, ...]], card: VehicleCard) -> PurchaseRes
     )
 
 
-async def build_purchases(
-    context: AppContext, connection: AsyncConnection, buyer: Buyer, rows: Sequence[Row[*tuple[Any, ...]]]
+def build_purchases(
+    context: AppContext, buyer: Buyer, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[PurchaseResponse]:
-    cards = await build_vehicle_cards(context, connection, buyer, rows)
+    cards = build_vehicle_cards(context, buyer, rows)
     return [build_purchase(row, card) for row, card in zip(rows, cards, strict=True)]
 
 
 async def list_purchases(context: AppContext, buyer: Buyer, page: PageRequest) -> Page[PurchaseResponse]:
     async with context.database.connect() as connection:
         rows, next_cursor = await fetch_page(connection, select_purchases(buyer), NEWEST_FIRST, page)
-        return Page(items=await build_purchases(context, connection, buyer, rows), next_cursor=next_cursor)
+    return Page(items=build_purchases(context, buyer, rows), next_cursor=next_cursor)
 
 
 async def get_purchase(context: AppContext, buyer: Buyer, purchase_id: UUID) -> PurchaseResponse:
     async with context.database.connect() as connection:
         rows = (await connection.execute(select_purchases(buyer).where(Purchase.id == purchase_id))).all()
-        if not rows:
-            raise NotFoundError("Purchase", purchase_id)
-        return (await build_purchases(context, connection, buyer, rows))[0]
+    if not rows:
+        raise NotFoundError("Purchase", purchase_id)
+    return build_purchases(context, buyer, rows)[0]
 
 
 async def get_purchase_summary(context: AppContext, buyer: Buyer) -> PurchaseSummary:

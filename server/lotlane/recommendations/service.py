@@ -89,7 +89,7 @@ async def list_recommendations(context: AppContext, buyer: Buyer) -> list[Recomm
             .limit(RECOMMENDATION_COUNT)
         )
         rows = result.all()
-        cards = await build_vehicle_cards(context, connection, buyer, rows)
+    cards = build_vehicle_cards(context, buyer, rows)
     return [
         Recommendation(**vars(card), score=row.score, reason=row.reason)
         for card, row in zip(cards, rows, strict=True)

@@ -23,22 +23,20 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from lotlane.core.advisory_locks import try_advisory_lock
 from lotlane.core.context import AppContext
 from lotlane.saved_searches.models import PendingMatch, SavedSearch
 from lotlane.search.filters import FILTERS, OPEN_LOTS, build_join_condition, build_operands
 from lotlane.search.models import UnmatchedLot
 from lotlane.search.schemas import SearchCriteria
 
-MATCHING_LOCK_KEY = "saved_search_matching"
 # A run takes whole publications, so that a batch of lots becomes one alert.
 LOT_COUNT_PER_RUN = 2000
 
 
 async def match_published_lots(context: AppContext) -> None:
     async with context.database.begin() as connection:
-        if not await connection.scalar(
-            select(func.pg_try_advisory_xact_lock(func.hashtext(MATCHING_LOCK_KEY)))
-        ):
+        if not await try_advisory_lock(connection, "saved_search_matching"):
             return
         oldest_lots = select(UnmatchedLot.publication_id).order_by(UnmatchedLot.publication_id)
         publication_ids = list(set(await connection.scalars(oldest_lots.limit(LOT_COUNT_PER_RUN))))

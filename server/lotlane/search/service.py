@@ -41,5 +41,5 @@ async def list_vehicles(context: AppContext, buyer: Buyer, query: VehicleListQue
     )
     async with context.database.connect() as connection:
         rows, next_cursor = split_page((await connection.execute(statement)).all(), order, page)
-        cards = await build_vehicle_cards(context, connection, buyer, rows)
+    cards = build_vehicle_cards(context, buyer, rows)
     return Page(items=cards, next_cursor=next_cursor)

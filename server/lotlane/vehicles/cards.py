@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, Select, exists
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlane.accounts.authentication import Buyer
 from lotlane.auctions.lots import SELECT_LOTS, Lot, LotState, build_lot_state
@@ -67,8 +66,8 @@ def select_vehicle_cards(buyer: Buyer) -> Select[*tuple[Any, ...]]:
     return statement.add_columns(build_rates_column(buyer.delivery_country))
 
 
-async def build_vehicle_cards(
-    context: AppContext, connection: AsyncConnection, buyer: Buyer, rows: Sequence[Row[*tuple[Any, ...]]]
+def build_vehicle_cards(
+    context: AppContext, buyer: Buyer, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[VehicleCard]:
     geography = get_geography(context)
     destination = None

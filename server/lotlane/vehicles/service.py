@@ -22,7 +22,7 @@ async def get_vehicle(context: AppContext, buyer: Buyer, vehicle_id: UUID) -> Ve
         row = (await connection.execute(statement.where(Vehicle.id == vehicle_id))).first()
         if row is None:
             raise NotFoundError("Vehicle", vehicle_id)
-        [card] = await build_vehicle_cards(context, connection, buyer, [row])
+    [card] = build_vehicle_cards(context, buyer, [row])
     vehicle = VehicleDetail.model_validate(row._asdict() | vars(card))
     vehicle.maintenance_entries.sort(key=lambda entry: (entry.date, entry.mileage_km))
     return vehicle
