@@ -9,6 +9,13 @@ from lotlane.main import create_app
 from tests.support.factory import Factory
 
 TEST_REDIS_INDEX = 14
+EXTENDED_TIMEOUT_SEC = 60
+EXTENDED_TIMEOUT_NAMES = [
+    "lotlane.core.context.REDIS_TIMEOUT_SEC",
+    "lotlane.core.database.POOL_TIMEOUT_SEC",
+    "lotlane.core.database_connections.CONNECTION_TIMEOUT_SEC",
+    "lotlane.main.API_STATEMENT_TIMEOUT_SEC",
+]
 
 
 class FakeMailer:
@@ -22,6 +29,15 @@ class FakeMailer:
 @pytest.fixture(scope="session", autouse=True)
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture(scope="session", autouse=True)
+def extended_timeouts():
+    """Keep a busy machine from causing a 503 in this process. API and worker processes keep their limits."""
+    with pytest.MonkeyPatch.context() as patch:
+        for name in EXTENDED_TIMEOUT_NAMES:
+            patch.setattr(name, EXTENDED_TIMEOUT_SEC)
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -44,6 +60,7 @@ async def app(settings):
 async def context(app):
     """The application's context, with an empty database, Redis index and mailbox."""
     context = app.state.context
+    await context.background_tasks.wait_for_tasks()
     async with context.database.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(text(f"DELETE FROM {table.name}"))

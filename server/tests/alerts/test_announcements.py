@@ -4,7 +4,8 @@ import pytest
 
 from lotlane.alerts import announcements
 from lotlane.alerts.announcements import announce_new_auctions
-from tests.support.alerts import collect_push_messages, list_alerts, update_user
+from tests.support.alerts import collect_push_messages, list_alerts
+from tests.support.database import update_user
 from tests.support.factory import format_time_from_now
 
 

@@ -7,7 +7,8 @@ from sqlalchemy import insert
 
 from lotlane.alerts.closing_reminders import create_closing_soon_alerts
 from lotlane.vehicles.models import Favourite
-from tests.support.alerts import list_alerts, update_user
+from tests.support.alerts import list_alerts
+from tests.support.database import update_user
 from tests.support.factory import format_time_from_now
 
 

@@ -15,8 +15,8 @@ from tests.support.alerts import (
     insert_alert,
     register_device,
     subscribe_to_channel,
-    update_user,
 )
+from tests.support.database import update_user
 
 TOGGLE_BY_TYPE = {
     "outbid": "notify_outbid",

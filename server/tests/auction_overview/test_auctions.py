@@ -1,10 +1,10 @@
 from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
 from lotlane.auctions.models import Auction, LotStatus, Vehicle
+from tests.support.database import update_row
 from tests.support.factory import format_time_from_now
 
 
@@ -16,11 +16,6 @@ async def create_auction_with_lot(factory, starts_in_hours=-1, ends_in_hours=1, 
     )
     await factory.create_lot(auction_id)
     return auction_id
-
-
-async def update_row(context, model, row_id, **values):
-    async with context.database.connect() as connection:
-        await connection.execute(update(model).where(model.id == UUID(row_id)).values(values))
 
 
 async def list_auction_ids(buyer, **params):

@@ -8,6 +8,7 @@ from sqlalchemy import func, select, update
 from lotlane.bookings.tasks import delete_expired_quotes
 from lotlane.purchases.models import Purchase
 from lotlane.transport.models import TransportQuote
+from tests.support.database import execute_statement
 from tests.support.transport import create_quote, upsert_tariff
 
 
@@ -36,11 +37,6 @@ async def get_booking(buyer, quote):
 
 async def list_orders(operator):
     return (await operator.get("/operator/transport-orders")).raise_for_status().json()["items"]
-
-
-async def execute_statement(context, statement):
-    async with context.database.connect() as connection:
-        return await connection.execute(statement)
 
 
 async def expire_quotes(context, days_ago=0):

@@ -5,29 +5,23 @@ from uuid import uuid4
 
 import pytest
 
-from dev.settings import load_development_settings
-from lotlane.main import create_app
+from tests.support.operations import OPERATIONS
 
 PUBLIC_PATHS = {"/health", "/auth/sign-in", "/auth/forgot-password", "/auth/reset-password"}
-OPERATIONS = [
-    (method, path)
-    for path, operations in create_app(load_development_settings()).openapi()["paths"].items()
-    for method in operations
-    if path not in PUBLIC_PATHS
-]
-OPERATOR_OPERATIONS = [(method, path) for method, path in OPERATIONS if path.startswith("/operator")]
+PROTECTED_OPERATIONS = [operation for operation in OPERATIONS if operation.path not in PUBLIC_PATHS]
+OPERATOR_OPERATIONS = [operation for operation in OPERATIONS if operation.path.startswith("/operator")]
 
 
-async def send_request(client, method, path):
-    return await client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))
+async def send_request(client, operation):
+    return await client.request(operation.method, re.sub(r"\{\w+\}", str(uuid4()), operation.path))
 
 
-@pytest.mark.parametrize(("method", "path"), OPERATIONS)
-async def test_request_without_token_is_refused(client, method, path):
-    response = await send_request(client, method, path)
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+async def test_request_without_token_is_refused(client, operation):
+    response = await send_request(client, operation)
     assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
 
 
-@pytest.mark.parametrize(("method", "path"), OPERATOR_OPERATIONS)
-async def test_buyer_token_is_refused_on_operator_endpoint(buyer, method, path):
-    assert (await send_request(buyer, method, path)).status_code == 401
+@pytest.mark.parametrize("operation", OPERATOR_OPERATIONS, ids=str)
+async def test_buyer_token_is_refused_on_operator_endpoint(buyer, operation):
+    assert (await send_request(buyer, operation)).status_code == 401

@@ -15,7 +15,7 @@ async def open_all_connections(database):
 
 
 async def test_busy_pool_serves_callers_in_arrival_order(settings):
-    database = Database(settings.database_url, POOL_SIZE, statement_timeout_sec=5)
+    database = Database(settings.database_url, POOL_SIZE, statement_timeout_sec=60)
     await open_all_connections(database)
     arrived_callers, served_callers = [], []
 

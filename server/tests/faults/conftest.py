@@ -1,7 +1,6 @@
 import pytest
 from httpx2 import AsyncClient
 
-from dev.api_processes import HOST, find_free_port
 from dev.databases import prepare_database
 from dev.settings import load_development_settings
 from tests.faults.deployment import Deployment
@@ -9,17 +8,23 @@ from tests.faults.traffic import START_PRICE_EUR, BidTraffic
 from tests.support.factory import build_vehicle_body
 from tests.support.polling import WAIT_TIMEOUT_SEC
 from tests.support.servers import PostgresServer, RedisServer
+from tests.support.smtp import SmtpServer
 
 LOT_COUNT = 5
 BUYER_COUNT = 4
 
 
 @pytest.fixture(scope="module")
-async def deployment(tmp_path_factory):
+def smtp_server():
+    return SmtpServer()
+
+
+@pytest.fixture(scope="module")
+async def deployment(tmp_path_factory, smtp_server):
     with PostgresServer() as postgres, RedisServer(tmp_path_factory.mktemp("redis")) as redis:
         settings = load_development_settings()
         settings.database_url, settings.redis_url = postgres.url, redis.url
-        settings.smtp_url = f"smtp://{HOST}:{find_free_port()}"
+        settings.smtp_url = smtp_server.url
         settings.upload_directory = tmp_path_factory.mktemp("uploads")
         prepare_database(settings.database_url)
         deployment = Deployment(settings, postgres, redis)

@@ -2,26 +2,14 @@
 
 import asyncio
 from itertools import cycle
-from urllib.parse import urlsplit
 from uuid import uuid4
 
 import pytest
-from aiosmtpd.controller import Controller
 
-from dev.api_processes import HOST
 from tests.support.factory import build_auction_body, build_vehicle_body, format_time_from_now
 from tests.support.purchases import DESCRIPTION, encode_photo, set_status
 
 PASSWORD = "correct horse battery"
-
-
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802  (aiosmtpd's hook name)
-        self.envelopes.append(envelope)
-        return "250 OK"
 
 
 async def sign_in_to_each_api(deployment, http_client):
@@ -121,7 +109,7 @@ async def test_frozen_postgres_gives_503_and_then_recovers(deployment, traffic, 
     await traffic.finish_and_verify()
 
 
-async def test_mail_is_sent_once_after_smtp_returns(deployment, traffic, http_client):
+async def test_mail_is_sent_once_after_smtp_returns(deployment, traffic, http_client, smtp_server):
     response = await http_client.post(
         f"{deployment.apis[0].url}/feedback", json={"message": "Hello"}, headers=traffic.buyers[0].headers
     )
@@ -129,17 +117,12 @@ async def test_mail_is_sent_once_after_smtp_returns(deployment, traffic, http_cl
     await deployment.wait_until_true("SELECT max(failure_count) > 0 FROM outgoing_mails")
     await traffic.wait_for_accepted_bids()
 
-    handler = RecordingSmtpHandler()
-    smtp = Controller(handler, HOST, urlsplit(deployment.settings.smtp_url).port, ready_timeout=60)
-    smtp.start()
-    try:
+    with smtp_server:
         await deployment.query_values("UPDATE outgoing_mails SET next_attempt_at = now() RETURNING id")
         await deployment.wait_until_true("SELECT count(*) = 0 FROM outgoing_mails")
         await traffic.finish_and_verify()
-    finally:
-        smtp.stop()
 
-    assert len(handler.envelopes) == 1
+    assert len(smtp_server.messages) == 1
 
 
 async def test_claim_gets_503_until_the_upload_storage_is_writable(deployment, traffic, http_client):
@@ -169,7 +152,7 @@ async def test_claim_gets_503_until_the_upload_storage_is_writable(deployment, t
 
 
 async def test_blocked_jobs_do_not_starve_closing(deployment, traffic):
-    # The hourly deletion of expired quotes does not run during the test.
+    # The jobs that run once a minute or less are left out.
     one_table_per_job = [
         "device_tokens",
         "auction_announcements",

@@ -1,38 +1,15 @@
 import asyncio
-import socket
 from dataclasses import replace
 from datetime import timedelta
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 from sqlalchemy import func, insert, select, update
 
 from lotlane.core.mail import SmtpMailer
 from lotlane.mail.delivery import calculate_retry_delay, send_pending_mail
 from lotlane.mail.models import OutgoingMail
-
-
-class SmtpServer:
-    """A real SMTP server on a free loopback port, which refuses `refused@dealer.example`."""
-
-    def __init__(self):
-        with socket.create_server(("127.0.0.1", 0)) as probe:
-            self.port = probe.getsockname()[1]
-        self.messages = []
-
-    def __enter__(self):
-        self._controller = Controller(self, hostname="127.0.0.1", port=self.port)
-        self._controller.start()
-
-    def __exit__(self, *_):
-        self._controller.stop()
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802  (aiosmtpd's hook name)
-        if envelope.rcpt_tos == ["refused@dealer.example"]:
-            return "550 No such user"
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+from tests.support.database import execute_statement
+from tests.support.smtp import SmtpServer
 
 
 @pytest.fixture
@@ -42,12 +19,7 @@ def smtp_server():
 
 @pytest.fixture
 def smtp_context(context, smtp_server):
-    return replace(context, mailer=SmtpMailer(f"smtp://127.0.0.1:{smtp_server.port}"))
-
-
-async def execute_statement(context, statement):
-    async with context.database.connect() as connection:
-        return await connection.execute(statement)
+    return replace(context, mailer=SmtpMailer(smtp_server.url))
 
 
 async def enqueue_mail(context, **overrides):

@@ -1,15 +1,15 @@
 import asyncio
 import re
-from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select, update
 
-from lotlane.accounts.models import Locale, User
+from lotlane.accounts.models import Locale
 from lotlane.core.database import Base
 from lotlane.mail.delivery import send_pending_mail
 from lotlane.password_reset.models import PasswordReset
 from lotlane.password_reset.rendering import TRANSLATIONS
+from tests.support.database import update_user
 
 PASSWORD = "żółty dostawczak 7"
 
@@ -31,11 +31,6 @@ async def request_token(context, client, email):
 async def submit_form(client, token, password=PASSWORD, confirmation=None):
     form = {"token": token, "password": password, "confirmation": confirmation or password}
     return await client.post("/auth/reset-password", data=form)
-
-
-async def update_user(context, buyer, **values):
-    async with context.database.connect() as connection:
-        await connection.execute(update(User).where(User.id == UUID(buyer.user_id)).values(values))
 
 
 @pytest.fixture

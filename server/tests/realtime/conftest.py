@@ -9,8 +9,7 @@ import uvicorn
 from websockets.asyncio.client import connect
 
 from lotlane.main import create_app
-
-TIMEOUT_SEC = 20
+from tests.support.polling import WAIT_TIMEOUT_SEC, wait_until
 
 
 class LiveClient:
@@ -21,7 +20,7 @@ class LiveClient:
         await self.connection.send(json.dumps(message))
 
     async def receive_message(self):
-        return json.loads(await asyncio.wait_for(self.connection.recv(), TIMEOUT_SEC))
+        return json.loads(await asyncio.wait_for(self.connection.recv(), WAIT_TIMEOUT_SEC))
 
     async def receive_lot(self):
         [lot] = (await self.receive_message())["lots"]
@@ -50,14 +49,14 @@ class LiveServer:
         return LiveClient(await self.exit_stack.enter_async_context(connection))
 
     async def connect_buyer(self, buyer):
-        await wait_until(lambda: self.hub.is_feed_available)
+        await wait_until(lambda: self.hub.is_feed_available, "the Redis feed is subscribed")
         client = await self.open_socket()
         await client.send_message(type="authenticate", accessToken=buyer.token)
         assert await client.receive_message() == {"type": "ready"}
         return client
 
     async def wait_until_empty(self):
-        await wait_until(lambda: not self.hub.subscribers)
+        await wait_until(lambda: not self.hub.subscribers, "the hub has no subscriber")
 
 
 class RedisProxy:
@@ -91,21 +90,13 @@ class RedisProxy:
         writer.close()
 
 
-async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_SEC):
-        while True:
-            if condition():
-                return
-            await asyncio.sleep(0.01)
-
-
 @asynccontextmanager
 async def start_live_server(settings):
     app = create_app(settings)
     server = uvicorn.Server(uvicorn.Config(app, log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         task = asyncio.create_task(server.serve([listener]))
-        await wait_until(lambda: server.started)
+        await wait_until(lambda: server.started, "the server has started")
         async with AsyncExitStack() as exit_stack:
             yield LiveServer(app, listener.getsockname()[1], exit_stack)
         server.should_exit = True

@@ -53,7 +53,8 @@ async def test_oversized_message_closes_the_socket(live_server, buyer):
     assert await client.receive_error() == ("payload_too_large", 4413)
 
 
-async def test_too_many_messages_close_the_socket(live_server, buyer):
+async def test_too_many_messages_close_the_socket(live_server, buyer, monkeypatch):
+    monkeypatch.setattr(protocol, "MESSAGE_WINDOW_SEC", 3600)
     client = await live_server.connect_buyer(buyer)
     for _ in range(protocol.MAX_MESSAGE_COUNT + 1):
         await client.send_message(type="ping")

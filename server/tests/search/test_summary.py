@@ -1,7 +1,7 @@
 from tests.support.factory import build_vehicle_body, format_time_from_now
 
 
-async def publish(factory, *overrides):
+async def publish_lots(factory, *overrides):
     bodies = [build_vehicle_body(**fields) for fields in overrides]
     await factory.publish_vehicles(await factory.create_auction(), bodies)
 
@@ -11,7 +11,7 @@ def get_counts(summary, facet_name):
 
 
 async def test_facet_applies_every_filter_except_its_own(factory, buyer):
-    await publish(
+    await publish_lots(
         factory,
         {"fuel": "diesel", "bodyType": "van"},
         {"fuel": "petrol", "bodyType": "van"},
@@ -26,13 +26,13 @@ async def test_facet_applies_every_filter_except_its_own(factory, buyer):
 
 
 async def test_spellings_of_make_share_one_option(factory, buyer):
-    await publish(factory, {"make": "Škoda"}, {"make": "Škoda"}, {"make": "SKODA"})
+    await publish_lots(factory, {"make": "Škoda"}, {"make": "Škoda"}, {"make": "SKODA"})
 
     assert get_counts(await buyer.get_json("/vehicles/summary"), "make") == {"Škoda": 3}
 
 
 async def test_models_are_narrowed_by_make(factory, buyer):
-    await publish(factory, {"make": "Seat", "model": "Leon"}, {"make": "Audi", "model": "A4"})
+    await publish_lots(factory, {"make": "Seat", "model": "Leon"}, {"make": "Audi", "model": "A4"})
 
     assert get_counts(await buyer.get_json("/vehicles/summary", make="Seat"), "model") == {"Leon": 1}
 
@@ -48,7 +48,7 @@ async def test_closed_lots_are_counted_when_selected(factory, buyer):
 
 
 async def test_ending_soon_count_covers_24_hours(factory, buyer):
-    await publish(
+    await publish_lots(
         factory, {"lotEndsAt": format_time_from_now(hours=23)}, {"lotEndsAt": format_time_from_now(hours=25)}
     )
 
@@ -56,7 +56,7 @@ async def test_ending_soon_count_covers_24_hours(factory, buyer):
 
 
 async def test_outlier_does_not_stretch_histogram(factory, buyer):
-    await publish(factory, *[{"startPriceEur": 8000}] * 49, {"startPriceEur": 400_000})
+    await publish_lots(factory, *[{"startPriceEur": 8000}] * 49, {"startPriceEur": 400_000})
 
     histogram = (await buyer.get_json("/vehicles/summary"))["priceHistogram"]
 

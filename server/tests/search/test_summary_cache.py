@@ -1,6 +1,5 @@
-import time
-
 import pytest
+from cachetools import TTLCache
 
 from lotlane.search import summary_cache
 from tests.support.factory import build_vehicle_body
@@ -8,9 +7,9 @@ from tests.support.factory import build_vehicle_body
 
 @pytest.fixture(autouse=True)
 def cache_from_two_lots(monkeypatch):
+    """The cache's timer stays at 0, so that no entry expires by itself."""
     monkeypatch.setattr(summary_cache, "MIN_CACHED_TOTAL_COUNT", 2)
-    yield
-    summary_cache.SUMMARY_CACHE.clear()
+    monkeypatch.setattr(summary_cache, "SUMMARY_CACHE", TTLCache(10, summary_cache.MAX_AGE_SEC, lambda: 0))
 
 
 async def publish_lots(factory, lot_count):
@@ -43,7 +42,7 @@ async def test_large_total_expires(factory, buyer):
     await get_total_count(buyer)
     await publish_lots(factory, 1)
 
-    summary_cache.SUMMARY_CACHE.expire(time.monotonic() + summary_cache.MAX_AGE_SEC)
+    summary_cache.SUMMARY_CACHE.expire(summary_cache.MAX_AGE_SEC)
 
     assert await get_total_count(buyer) == 3
 

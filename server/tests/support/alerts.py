@@ -4,11 +4,11 @@ import json
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import insert
 
-from lotlane.accounts.models import User
 from lotlane.alerts.delivery import send_pending_alerts
 from lotlane.alerts.models import Alert
+from tests.support.polling import WAIT_TIMEOUT_SEC
 
 
 class FakePushGateway:
@@ -36,11 +36,6 @@ async def insert_alert(context, buyer, **overrides):
         return str(await connection.scalar(insert(Alert).values(values | overrides).returning(Alert.id)))
 
 
-async def update_user(context, buyer, **values):
-    async with context.database.connect() as connection:
-        await connection.execute(update(User).where(User.id == UUID(buyer.user_id)).values(values))
-
-
 async def register_device(buyer, token):
     (await buyer.put("/device-token", json={"token": token, "platform": "ios"})).raise_for_status()
 
@@ -50,9 +45,9 @@ async def subscribe_to_channel(context, channel):
     """Yield a function that returns the next message of a Redis channel, parsed from JSON."""
     async with context.redis.pubsub() as pubsub:
         await pubsub.subscribe(context.build_channel_name(channel))
-        await pubsub.get_message(timeout=5)
+        await pubsub.get_message(timeout=WAIT_TIMEOUT_SEC)
 
         async def receive_message():
-            return json.loads((await pubsub.get_message(timeout=5))["data"])
+            return json.loads((await pubsub.get_message(timeout=WAIT_TIMEOUT_SEC))["data"])
 
         yield receive_message

@@ -126,7 +126,7 @@ def build_bodies_by_path(buyer, ids):
         "/operator/auctions/{auction_id}": build_auction_body(extensionSec=60),
         "/operator/auctions/{auction_id}/vehicles": [vehicle],
         "/operator/purchases/{purchase_id}": {"status": "paid", "occurredAt": format_time_from_now()},
-        "/operator/claims/{claim_id}": {"status": "accepted"},
+        "/operator/claims/{claim_id}": {"status": "resolved"},
         "/operator/tariffs/{tariff_id}": build_tariff_body(version="2027.2", validFrom=later),
     }
 
