@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAuction } from '../../../dev/fakes/auctionRecords';
 import { formatTimeFromNow } from '../../../dev/fakes/records';
 import { pressButton } from '../../../dev/testing/bidding';
+import { setNetworkType } from '../../../dev/testing/device';
 import { advanceTime, createFakeApi, renderApp } from '../../../dev/testing/renderApp';
 import type { AuctionCard } from '../../services/api/schema';
 
@@ -26,6 +27,19 @@ test("shows an auction's lot count and the company's bid status", async () => {
   expect(screen.getByRole('link', { name: /Utrecht Lease Returns/ })).toHaveTextContent(
     /86 lots · Ends .*Outbid/,
   );
+});
+
+test('requests a failed photo again when the connection returns', async () => {
+  await renderAuctions(() => buildAuction({ photoUrl: 'https://photos.test/1.webp' }));
+  const queryImage = () => screen.UNSAFE_queryByProps({ uri: 'https://photos.test/1.webp' });
+  act(() => setNetworkType('none'));
+  fireEvent(queryImage(), 'error');
+  expect(queryImage()).toBeNull();
+
+  act(() => setNetworkType('wifi'));
+  await advanceTime(1000);
+
+  expect(queryImage()).not.toBeNull();
 });
 
 test('filters by the selected country', async () => {
