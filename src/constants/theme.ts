@@ -89,7 +89,13 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, button: 56, tabBar: 66 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 56,
+  tabBar: 66,
+  auctionPhoto: { width: '30%', height: 80 },
+  activityPhoto: { width: 96, height: 76 },
+} as const;
 
 export const MAX_FONT_SCALE = 1.3;
 /** The five labels of the tab bar share the width of the screen. */

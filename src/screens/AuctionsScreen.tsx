@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AuctionListItem } from '../components/auction/AuctionListItem';
-import { AuctionListSkeleton } from '../components/auction/AuctionListSkeleton';
 import { CountryFilter } from '../components/auction/CountryFilter';
 import { EmptyAuctionList } from '../components/auction/EmptyAuctionList';
 import { AppText } from '../components/common/AppText';
@@ -11,9 +10,10 @@ import { TabHeader } from '../components/common/headers';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/layout';
 import { PagedList } from '../components/common/PagedList';
+import { PhotoRowsSkeleton } from '../components/common/PhotoRowsSkeleton';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
-import { spacing } from '../constants/theme';
+import { sizes, spacing } from '../constants/theme';
 import { useAuctionSummary } from '../hooks/useAuctionSummary';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../navigation/types';
@@ -34,7 +34,7 @@ export function AuctionsScreen({ navigation, route }: TabScreenProps<'Auctions'>
   const changeStatus = (value: AuctionStatus) => navigation.setParams({ status: value });
   const tabs = AUCTION_STATUSES.map(value => ({
     value,
-    label: t(`common.auctionStatus.${value}`),
+    label: t(`auctions.tabs.${value}`),
     count: summary && value !== 'closed' ? countAuctions(summary, value, countries) : undefined,
   }));
 
@@ -61,7 +61,7 @@ export function AuctionsScreen({ navigation, route }: TabScreenProps<'Auctions'>
         key={[status, ...countries].join()}
         query={{ ...query, refetch }}
         renderItem={({ item }) => <AuctionListItem auction={item} />}
-        skeleton={<AuctionListSkeleton />}
+        skeleton={<PhotoRowsSkeleton photoSize={sizes.auctionPhoto} />}
         emptyView={
           <EmptyAuctionList
             status={status}

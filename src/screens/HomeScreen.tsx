@@ -2,11 +2,11 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AuctionListSkeleton } from '../components/auction/AuctionListSkeleton';
 import { ActiveBidList } from '../components/bidding/ActiveBidList';
 import { Button } from '../components/common/Button';
 import { EmptyListView } from '../components/common/EmptyListView';
 import { ErrorView } from '../components/common/ErrorView';
+import { PhotoRowsSkeleton } from '../components/common/PhotoRowsSkeleton';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { useRefreshControl } from '../components/common/useRefreshControl';
 import { AuctionSections } from '../components/home/AuctionSections';
@@ -15,6 +15,7 @@ import { HomeHeader } from '../components/home/HomeHeader';
 import { HomeSection } from '../components/home/HomeSection';
 import { RecommendationCarousel } from '../components/home/RecommendationCarousel';
 import { RecommendationSkeleton } from '../components/home/RecommendationSkeleton';
+import { sizes } from '../constants/theme';
 import { useAuctionSummary } from '../hooks/useAuctionSummary';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../navigation/types';
@@ -77,7 +78,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <HomeSection
           title={t('home.closingSoonest')}
           query={highlights}
-          skeleton={<AuctionListSkeleton rowCount={2} />}
+          skeleton={<PhotoRowsSkeleton photoSize={sizes.auctionPhoto} rowCount={2} />}
         >
           {data => <AuctionSections {...data} />}
         </HomeSection>

@@ -2,16 +2,16 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { biddingApi } from '../../services/api/biddingApi';
 import type { BidActivityItem, BidScope, BidStatusFilter } from '../../services/api/schema';
 import { EmptyListView } from '../common/EmptyListView';
 import { Column } from '../common/layout';
 import { PagedList } from '../common/PagedList';
+import { PhotoRowsSkeleton } from '../common/PhotoRowsSkeleton';
 import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
 import { UnderlineTabs } from '../common/UnderlineTabs';
-import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { BidListItem } from './BidListItem';
 import { BidTotals } from './BidTotals';
 
@@ -63,7 +63,7 @@ export function BidList({ scope }: { scope?: BidScope }) {
           </Column>
         )
       }
-      skeleton={<VehicleListSkeleton />}
+      skeleton={<PhotoRowsSkeleton photoSize={sizes.activityPhoto} />}
       emptyView={
         <EmptyListView
           icon={Gavel}

@@ -6,7 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { BidActivityItem, LotState } from '../../services/api/schema';
@@ -24,8 +24,6 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/layout';
 import { Photo } from '../common/Photo';
 import { Touchable } from '../common/Touchable';
-
-const PHOTO_WIDTH = 96;
 
 export const BidListItem = memo(function BidListItemView({ bid }: { bid: BidActivityItem }) {
   const { t } = useTranslation();
@@ -48,14 +46,14 @@ export const BidListItem = memo(function BidListItemView({ bid }: { bid: BidActi
           <Photo url={vehicle.photoUrl} style={styles.photo} />
           <Column fill gap="xs" style={styles.details}>
             <AppText variant="bodyStrong">{`${getVehicleName(vehicle)} ${vehicle.variant}`}</AppText>
-            <Row gap="xs">
-              <Icon icon={User} size={13} color="textSecondary" />
-              <AppText variant="caption" color="textSecondary" style={styles.bidder}>
-                {isOwnBid ? t('activity.you') : bid.bidderName}
-              </AppText>
-              <AppText variant="numberSmall" style={styles.amount}>
-                {formatEur(amountEur)}
-              </AppText>
+            <Row wrap spread gap="xs">
+              <Row gap="xs" style={styles.bidder}>
+                <Icon icon={User} size={13} color="textSecondary" />
+                <AppText variant="caption" color="textSecondary">
+                  {isOwnBid ? t('activity.you') : bid.bidderName}
+                </AppText>
+              </Row>
+              <AppText variant="numberSmall">{formatEur(amountEur)}</AppText>
             </Row>
             <Row wrap gap="sm">
               <BidStatusBadge status={lot.bidStatus} />
@@ -117,11 +115,10 @@ function LotTime({ lot }: { lot: LotState }) {
 const styles = StyleSheet.create({
   outbid: { borderColor: colors.danger },
   summary: { alignItems: 'flex-start' },
-  photo: { width: PHOTO_WIDTH, height: 76, borderRadius: radii.thumbnail },
+  photo: { ...sizes.activityPhoto, borderRadius: radii.thumbnail },
   details: { paddingRight: spacing.xs },
-  bidder: { flex: 1 },
-  amount: { flexShrink: 0 },
+  bidder: { flexShrink: 1 },
   actions: { columnGap: spacing.lg },
   button: { flexGrow: 1, maxWidth: '100%' },
-  price: { minWidth: PHOTO_WIDTH, paddingLeft: spacing.xs },
+  price: { minWidth: sizes.activityPhoto.width, paddingLeft: spacing.xs },
 });

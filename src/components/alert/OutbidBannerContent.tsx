@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import X from 'lucide-react-native/icons/x';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AlertResponse } from '../../services/api/schema';
 import { vehiclesApi } from '../../services/api/vehiclesApi';
@@ -79,6 +79,11 @@ export function OutbidBannerContent({ alert }: { alert: AlertResponse }) {
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  photo: { width: '25%', aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
+  photo: {
+    width: '25%',
+    aspectRatio: 4 / 3,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.controlBackground,
+  },
   dismiss: { margin: -spacing.md },
 });

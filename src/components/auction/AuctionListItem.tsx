@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii } from '../../constants/theme';
+import { radii, sizes } from '../../constants/theme';
 import type { AuctionCard } from '../../services/api/schema';
 import { BidStatusBadge } from '../common/BidStatusBadge';
 import { cardStyles } from '../common/Card';
@@ -13,8 +13,6 @@ import { Touchable } from '../common/Touchable';
 import { AuctionCaption } from './AuctionCaption';
 import { AuctionCountdown } from './AuctionCountdown';
 import { AuctionStatusBadge } from './AuctionStatusBadge';
-
-export const AUCTION_PHOTO_SIZE = { width: '30%', height: 80 } as const;
 
 export const AuctionListItem = memo(function AuctionListItemView({ auction }: { auction: AuctionCard }) {
   const navigation = useNavigation();
@@ -43,4 +41,4 @@ export const AuctionListItem = memo(function AuctionListItemView({ auction }: { 
   );
 });
 
-const styles = StyleSheet.create({ photo: { ...AUCTION_PHOTO_SIZE, borderRadius: radii.thumbnail } });
+const styles = StyleSheet.create({ photo: { ...sizes.auctionPhoto, borderRadius: radii.thumbnail } });

@@ -1,7 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -41,7 +48,6 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={() => onClose?.()}
       onBackButtonPress={() => onClose?.()}
       onModalHide={() => onHidden?.()}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
@@ -50,7 +56,10 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
       animationOutTiming={200}
       deviceWidth={width}
       deviceHeight={height}
-      backdropColor={colors.backdrop}
+      // The default backdrop is an unlabelled control. A screen reader uses the close button.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose?.()} style={styles.backdrop} />
+      }
       backdropOpacity={1}
       backdropTransitionOutTiming={1}
       statusBarTranslucent
@@ -92,6 +101,7 @@ export function BottomSheet({ isOpen, title, accessory, onClose, onHidden, foote
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

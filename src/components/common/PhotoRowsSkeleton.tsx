@@ -1,16 +1,22 @@
 import range from 'lodash-es/range';
-import { Card, cardStyles } from '../common/Card';
-import { Column, Row } from '../common/layout';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
-import { AUCTION_PHOTO_SIZE } from './AuctionListItem';
+import type { DimensionValue } from 'react-native';
+import { Card, cardStyles } from './Card';
+import { Column, Row } from './layout';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
-export function AuctionListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+interface Props {
+  photoSize: { width: DimensionValue; height: number };
+  rowCount?: number;
+}
+
+/** For a list of cards with a photo, two lines and a badge. */
+export function PhotoRowsSkeleton({ photoSize, rowCount = 6 }: Props) {
   return (
     <Skeleton>
       {range(rowCount).map(index => (
         <Card key={index} style={cardStyles.photoPadding}>
           <Row gap="lg">
-            <SkeletonBlock {...AUCTION_PHOTO_SIZE} />
+            <SkeletonBlock {...photoSize} />
             <Column fill gap="md">
               <SkeletonBlock width="80%" height={14} />
               <SkeletonBlock width="65%" height={10} />

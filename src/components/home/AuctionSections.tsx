@@ -31,7 +31,7 @@ export function AuctionSections({ closingSoonest, newAuctions }: AuctionHighligh
       {newAuctions.length > 0 && (
         <View>
           <SectionHeader title={t('home.newAuctions')}>
-            <AuctionsLink label={t('common.auctionStatus.upcoming')} status="upcoming" />
+            <AuctionsLink label={t('auctions.tabs.upcoming')} status="upcoming" />
           </SectionHeader>
           <Column gap="md">
             {newAuctions.map(auction => (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PurchaseResponse } from '../../services/api/schema';
 import { useAppSelector } from '../../store/hooks';
@@ -17,20 +18,18 @@ export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
   const { vatRegime } = purchase.vehicle;
   return (
     <Card gap="md">
-      <Column gap="xxs">
-        <Row spread wrap>
-          <Column gap="xxs">
-            <AppText variant="overline" color="textTertiary" role="heading">
-              {t('purchases.invoiceAmount')}
-            </AppText>
-            <AppText variant="numberLarge">{formatEur(purchase.priceEur)}</AppText>
-          </Column>
-          <PurchaseStatusBadge status={purchase.paidAt ? 'paid' : 'awaiting_payment'} />
-        </Row>
-        <AppText variant="caption" color="textSecondary">
-          {t(`common.vatRegime.${vatRegime}`)}
-        </AppText>
-      </Column>
+      <Row spread wrap>
+        <Column gap="xxs" style={styles.amount}>
+          <AppText variant="overline" color="textTertiary" role="heading">
+            {t('purchases.invoiceAmount')}
+          </AppText>
+          <AppText variant="numberLarge">{formatEur(purchase.priceEur)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t(`common.vatRegime.${vatRegime}`)}
+          </AppText>
+        </Column>
+        <PurchaseStatusBadge status={purchase.paidAt ? 'paid' : 'awaiting_payment'} />
+      </Row>
       <Divider />
       <ValueRow
         label={t('purchases.vatRegime')}
@@ -48,3 +47,6 @@ export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
     </Card>
   );
 }
+
+// Wide enough for the amount. The note wraps, and leaves the badge beside it.
+const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: '52%' } });

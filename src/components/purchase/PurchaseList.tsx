@@ -1,12 +1,13 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sizes } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { purchasesApi } from '../../services/api/purchasesApi';
 import { EmptyListView } from '../common/EmptyListView';
 import { PagedList } from '../common/PagedList';
+import { PhotoRowsSkeleton } from '../common/PhotoRowsSkeleton';
 import { SearchVehiclesButton } from '../common/SearchVehiclesButton';
-import { VehicleListSkeleton } from '../vehicle/VehicleListSkeleton';
 import { PurchaseListItem } from './PurchaseListItem';
 import { PurchaseTotals } from './PurchaseTotals';
 
@@ -24,7 +25,7 @@ export function PurchaseList() {
       query={{ ...query, refetch }}
       ListHeaderComponent={summary?.purchaseCount ? <PurchaseTotals summary={summary} /> : undefined}
       renderItem={({ item }) => <PurchaseListItem purchase={item} />}
-      skeleton={<VehicleListSkeleton />}
+      skeleton={<PhotoRowsSkeleton photoSize={sizes.activityPhoto} />}
       emptyView={
         <EmptyListView icon={Trophy} title={t('purchases.emptyTitle')} message={t('purchases.emptyText')}>
           <SearchVehiclesButton />

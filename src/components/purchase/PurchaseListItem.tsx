@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PurchaseResponse } from '../../services/api/schema';
 import { getVehicleName } from '../../utils/vehicle';
@@ -53,7 +53,7 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 96, height: 76, borderRadius: radii.thumbnail },
+  photo: { ...sizes.activityPhoto, borderRadius: radii.thumbnail },
   status: { alignItems: 'flex-start', maxWidth: '100%' },
   price: { alignItems: 'flex-end', flexGrow: 1 },
   text: { paddingRight: spacing.xs },
