@@ -1,7 +1,7 @@
 import { expect, signIn, test } from '../support/app';
 import { createBuyer, createLot, formatTimeFromNow, submitBid } from '../support/backend';
 import { restartOffline } from '../support/network';
-import { accounts, captureScreen } from '../support/screenshots';
+import { accounts, captureScreen, SEED_TAG } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 
 test('offline vehicle', async ({ page }) => {
@@ -16,7 +16,7 @@ test('offline vehicle', async ({ page }) => {
   await captureScreen(page, '19-offline-vehicle-detail');
 });
 
-test('offline list', { tag: '@seed' }, async ({ page }) => {
+test('offline list', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer, '/search');
   await expect(page.getByRole('link', { name: /€/ }).first()).toBeVisible();
   await restartOffline(page, '/search');
@@ -24,7 +24,7 @@ test('offline list', { tag: '@seed' }, async ({ page }) => {
   await captureScreen(page, '19b-offline-list');
 });
 
-test('unavailable server', { tag: '@seed' }, async ({ page }) => {
+test('unavailable server', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer);
   await expect(page.getByRole('link', { name: /€/ }).first()).toBeVisible();
   await page.route(

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
 import { createBuyer } from '../support/backend';
-import { accounts, captureScreen } from '../support/screenshots';
+import { accounts, captureScreen, SEED_TAG } from '../support/screenshots';
 import { API_URL } from '../support/stack.mjs';
 import { createLongNamedLot, holdRequests } from '../support/states';
 
@@ -13,7 +13,7 @@ async function fillRange(page: Page, minimum: string, maximum: string): Promise<
   await page.getByTestId('range-maximum').fill(maximum);
 }
 
-test('filters and results', { tag: '@seed' }, async ({ page }) => {
+test('filters and results', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer, '/search');
   await captureScreen(page, '05b-search-unfiltered');
   await page.getByTestId('open-filters').click();
@@ -38,7 +38,7 @@ test('filters and results', { tag: '@seed' }, async ({ page }) => {
   await captureScreen(page, '05c-save-search');
 });
 
-test('typed search', { tag: '@seed' }, async ({ page }) => {
+test('typed search', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer, '/search?focus=query');
   await captureScreen(page, '05d-search-examples');
   await page.getByRole('searchbox').fill('vw');
@@ -65,7 +65,7 @@ test('result with long names and no photo', async ({ page }) => {
   await captureScreen(page, '05h-search-long-names');
 });
 
-test('saved searches', { tag: '@seed' }, async ({ page }) => {
+test('saved searches', SEED_TAG, async ({ page }) => {
   await signIn(page, accounts.buyer, SAVED_SEARCHES_PATH);
   await expect(page.getByTestId('saved-search-menu').first()).toBeVisible();
   await captureScreen(page, '16-saved-searches');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/app';
 import { createBuyer, createLot, createPurchase } from '../support/backend';
-import { accounts, captureScreen } from '../support/screenshots';
+import { accounts, captureScreen, SEED_TAG } from '../support/screenshots';
 import { createBuyerInBerlin, createLongNamedLot, holdRequests } from '../support/states';
 
 async function enterDestination(page: Page, country: string, postcode: string): Promise<void> {
@@ -42,7 +42,7 @@ test('transport calculator without a price', async ({ page }) => {
   await captureScreen(page, '11l-transport-error');
 });
 
-test('delivery address', { tag: '@seed' }, async ({ page }) => {
+test('delivery address', SEED_TAG, async ({ page }) => {
   await signIn(page, await createBuyer(), '/search');
   await expect(page.getByTestId('delivery-address-button')).toBeVisible();
   await captureScreen(page, '05t-delivery-address-prompt');
