@@ -107,7 +107,11 @@ export function describeBidResult({ request, outcome }: BidResult): Required<Toa
         message: t('bidding.result.maximumUnchanged', { amount: formatEur(outcome.maximumEur) }),
       };
     default: {
-      const values = { amount, price: 'priceEur' in outcome ? formatEur(outcome.priceEur) : amount };
+      const values = {
+        amount,
+        name: request.vehicleName,
+        price: 'priceEur' in outcome ? formatEur(outcome.priceEur) : amount,
+      };
       return {
         tone: isSuccess(outcome) ? 'success' : 'warning',
         title: t(`bidding.result.${outcome.name}.title`, values),
