@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { LotState } from '../../src/services/api/schema';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { buildVehicle } from '../fakes/records';
+import * as liveLots from './liveLots';
 import { advanceTime, createFakeApi, renderApp } from './renderApp';
 
 const SHEET_ANIMATION_MS = 400;
@@ -31,7 +32,8 @@ export async function confirmSuggestedBid(): Promise<void> {
   await pressButton(/^Place binding bid/);
 }
 
-export async function sendLotUpdate({ sockets }: FakeServices, lot: LotState): Promise<void> {
-  act(() => sockets.sendMessage({ type: 'lots', lots: [lot] }));
+/** Also waits for the sheet's animation. */
+export async function sendLotUpdate(services: FakeServices, lot: LotState): Promise<void> {
+  await liveLots.sendLotUpdate(services, lot);
   await advanceTime(SHEET_ANIMATION_MS);
 }

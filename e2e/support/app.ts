@@ -2,11 +2,10 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 import type { Credentials } from './backend';
 
 const EXPECTED_CONSOLE_MESSAGES = [
-  // From react-native-modal in a browser.
+  // react-native-web reports every handler for Android's back button.
   /BackHandler is not supported on web/,
+  // From react-native-web's TouchableWithoutFeedback, which react-native-modal uses.
   /Accessing element.ref was removed in React 19/,
-  /useNativeDriver. is not supported/,
-  /props.pointerEvents is deprecated/,
   // Chromium reports every refused request and every request while offline.
   /Failed to load resource/,
   /WebSocket connection to .* failed/,
