@@ -2,6 +2,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
@@ -47,6 +48,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
   function submitForm(): void {
     setIsValidationShown(true);
     if (length > 0 && length <= MAX_MESSAGE_LENGTH) {
+      Keyboard.dismiss();
       sendFeedback({ message, appVersion });
     }
   }

@@ -12,17 +12,25 @@ interface Props extends TouchableProps {
   trailing?: ReactNode;
 }
 
-export function Chip({ label, isSelected = false, leading, trailing, role = 'checkbox', ...props }: Props) {
+export function Chip({
+  label,
+  isSelected = false,
+  leading,
+  trailing,
+  role = 'checkbox',
+  style,
+  ...props
+}: Props) {
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={styles.target}
+      style={[styles.target, style]}
       {...props}
     >
       <Row gap="sm" style={[styles.chip, isSelected && styles.selected]}>
         {leading}
-        <AppText variant="label" color={isSelected ? 'accent' : 'textPrimary'}>
+        <AppText variant="label" color={isSelected ? 'accent' : 'textPrimary'} style={styles.label}>
           {label}
         </AppText>
         {trailing}
@@ -41,5 +49,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  label: { flexGrow: 1 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 });

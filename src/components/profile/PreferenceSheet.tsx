@@ -82,6 +82,7 @@ export function PreferenceSheet({
             leading={renderIcon?.(value)}
             trailing={<SelectionIcon isSelected={values.includes(value)} />}
             onPress={() => setDraftValues(xor(values, [value]))}
+            style={styles.option}
           />
         ))}
       </Row>
@@ -90,4 +91,8 @@ export function PreferenceSheet({
   );
 }
 
-const styles = StyleSheet.create({ options: { columnGap: spacing.sm, rowGap: 0 } });
+const styles = StyleSheet.create({
+  options: { columnGap: spacing.sm, rowGap: 0 },
+  // Two columns. A longer label takes the whole row.
+  option: { minWidth: '48%', maxWidth: '100%', flexGrow: 1 },
+});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PurchaseResponse } from '../../services/api/schema';
 import { useAppSelector } from '../../store/hooks';
@@ -18,18 +17,18 @@ export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
   const { vatRegime } = purchase.vehicle;
   return (
     <Card gap="md">
-      <Row spread wrap>
-        <Column gap="xxs" style={styles.amount}>
+      <Column gap="xxs">
+        <Row spread wrap gap="xs">
           <AppText variant="overline" color="textTertiary" role="heading">
             {t('purchases.invoiceAmount')}
           </AppText>
-          <AppText variant="numberLarge">{formatEur(purchase.priceEur)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t(`common.vatRegime.${vatRegime}`)}
-          </AppText>
-        </Column>
-        <PurchaseStatusBadge status={purchase.paidAt ? 'paid' : 'awaiting_payment'} />
-      </Row>
+          <PurchaseStatusBadge status={purchase.paidAt ? 'paid' : 'awaiting_payment'} />
+        </Row>
+        <AppText variant="numberLarge">{formatEur(purchase.priceEur)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t(`common.vatRegime.${vatRegime}`)}
+        </AppText>
+      </Column>
       <Divider />
       <ValueRow
         label={t('purchases.vatRegime')}
@@ -47,6 +46,3 @@ export function InvoiceCard({ purchase }: { purchase: PurchaseResponse }) {
     </Card>
   );
 }
-
-// Wide enough for the amount. The note wraps, and leaves the badge beside it.
-const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: '52%' } });
