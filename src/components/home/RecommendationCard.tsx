@@ -87,7 +87,7 @@ export const RecommendationCard = memo(function RecommendationCardView({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radii.footer },
   link: { flexGrow: 1 },
-  photo: { width: '100%', aspectRatio: 3 / 2 },
+  photo: { width: '100%', aspectRatio: 5 / 3 },
   reason: { position: 'absolute', top: spacing.xl, left: spacing.lg, right: sizes.touchTarget + spacing.xl },
   favourite: { position: 'absolute', top: spacing.md, right: spacing.md },
   description: { marginTop: -spacing.xl, paddingHorizontal: spacing.xl },

@@ -6,7 +6,7 @@ export function RecommendationSkeleton() {
   return (
     <Skeleton>
       <Card gap="xl" style={cardStyles.photoPadding}>
-        <SkeletonBlock height={210} />
+        <SkeletonBlock height={190} />
         <SkeletonBlock width="75%" height={20} />
         <SkeletonBlock width="55%" height={12} />
         <Row spread>
