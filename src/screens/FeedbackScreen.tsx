@@ -7,11 +7,11 @@ import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { CountedTextField } from '../components/common/CountedTextField';
+import { FailureNotice } from '../components/common/FailureNotice';
 import { FooterNote } from '../components/common/FooterNote';
 import { StackHeader } from '../components/common/headers';
 import { IconTile } from '../components/common/IconTile';
 import { Row } from '../components/common/layout';
-import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent, ScreenFooter } from '../components/common/Screen';
 import { DiscardFeedbackSheet } from '../components/feedback/DiscardFeedbackSheet';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -76,9 +76,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
       </ScreenContent>
       <ScreenFooter>
         {!isOnline && <FooterNote text={t('feedback.offline')} />}
-        {isOnline && error && (
-          <Notice tone="danger" title={t('feedback.failed')} message={getErrorMessage(error)} />
-        )}
+        {isOnline && error && <FailureNotice title={t('feedback.failed')} message={getErrorMessage(error)} />}
         <Button
           testID="submit-feedback"
           icon={Send}

@@ -8,13 +8,14 @@ import { AuthHero } from '../components/auth/AuthHero';
 import { EmailField } from '../components/auth/EmailField';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { FailureNotice } from '../components/common/FailureNotice';
 import { IconButton } from '../components/common/IconButton';
 import { IconTile } from '../components/common/IconTile';
 import { Column } from '../components/common/layout';
-import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
 import { spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { getErrorMessage } from '../i18n/labels';
@@ -39,6 +40,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const errorMessage =
     getApiError(error).code === 'rate_limited' ? t('auth.reset.rateLimited') : getErrorMessage(error);
+  useAnnouncement(isSuccess ? t('auth.reset.sentTitle') : undefined);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -62,7 +64,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
           <IconButton icon={ChevronLeft} label={t('common.back')} variant="outlined" onPress={onClose} />
         </AuthHero>
         <IconTile icon={isSuccess ? MailCheck : KeyRound} tone={isSuccess ? 'success' : 'accent'} size={56} />
-        <Column gap="sm" aria-live="polite">
+        <Column gap="sm">
           <AppText variant="display" role="heading">
             {t(isSuccess ? 'auth.reset.sentTitle' : 'auth.reset.title')}
           </AppText>
@@ -85,7 +87,7 @@ export function ForgotPasswordScreen({ email, onEmailChange, onClose }: Props) {
               returnKeyType="send"
               onSubmitEditing={submitForm}
             />
-            {error && <Notice tone="danger" message={errorMessage} />}
+            {error && <FailureNotice message={errorMessage} />}
             <Button
               testID="send-reset-link"
               label={t('auth.reset.submit')}

@@ -6,8 +6,8 @@ import { AuthHero } from '../components/auth/AuthHero';
 import { Logo } from '../components/auth/Logo';
 import { SignInForm } from '../components/auth/SignInForm';
 import { AppText } from '../components/common/AppText';
+import { FailureNotice } from '../components/common/FailureNotice';
 import { Column, Row } from '../components/common/layout';
-import { Notice } from '../components/common/Notice';
 import { Screen, ScreenContent } from '../components/common/Screen';
 import { TextLink } from '../components/common/TextLink';
 import { spacing } from '../constants/theme';
@@ -94,7 +94,7 @@ function SignInNotice({ code }: { code: ApiError['code'] }) {
   const hasOwnTitle = code === 'company_suspended' || code === 'company_pending' || code === 'invalid_token';
   const tone = code === 'company_pending' || code === 'invalid_token' ? 'warning' : 'danger';
   return (
-    <Notice
+    <FailureNotice
       tone={tone}
       title={t(`auth.notice.${hasOwnTitle ? code : 'other'}`)}
       message={getErrorMessage({ code })}

@@ -11,10 +11,10 @@ import type { ViewfinderHandle } from '../../services/camera/types';
 import type { LocalPhoto } from '../../services/photoPicker/types';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../common/AppText';
+import { FailureNotice } from '../common/FailureNotice';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/layout';
-import { Notice } from '../common/Notice';
 import { Photo } from '../common/Photo';
 import { Touchable } from '../common/Touchable';
 
@@ -72,7 +72,7 @@ export function CameraModal({ photos, onCapture, onClose }: Props) {
       </Row>
       <View style={styles.viewfinder}>
         <Viewfinder ref={viewfinderRef} onReady={setCapabilities} onError={() => setError('unavailable')} />
-        {error && <Notice tone="danger" message={t(`claims.camera.${error}`)} />}
+        {error && <FailureNotice message={t(`claims.camera.${error}`)} />}
       </View>
       <AppText variant="caption" color="textSecondary" align="center" style={styles.header}>
         {t('claims.camera.hint')}

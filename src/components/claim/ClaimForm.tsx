@@ -10,10 +10,10 @@ import { countCharacters } from '../../utils/countCharacters';
 import { Button } from '../common/Button';
 import { Card, cardStyles } from '../common/Card';
 import { CountedTextField } from '../common/CountedTextField';
+import { FailureNotice } from '../common/FailureNotice';
 import { FieldError } from '../common/FieldError';
 import { FooterNote } from '../common/FooterNote';
 import { Column } from '../common/layout';
-import { Notice } from '../common/Notice';
 import { ScreenContent, ScreenFooter } from '../common/Screen';
 import { SelectField } from '../common/SelectField';
 import { VehicleSummary } from '../vehicle/VehicleSummary';
@@ -64,7 +64,7 @@ export function ClaimForm({ purchase }: { purchase: PurchaseResponse }) {
 
   function renderStatus(): ReactElement {
     if (failure && !restrictionText) {
-      return <Notice tone="danger" title={t('claims.failedTitle')} message={failure.message} />;
+      return <FailureNotice title={t('claims.failedTitle')} message={failure.message} />;
     }
     return (
       <FooterNote text={unavailableReason ?? t(hasFieldError ? 'claims.incomplete' : 'claims.oneAtATime')} />

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { FakeApiError } from '../../../dev/fakes/FakeApi';
 import { buildUser } from '../../../dev/fakes/records';
 import { pressButton } from '../../../dev/testing/bidding';
@@ -38,6 +38,15 @@ test('explains an unreachable server', async () => {
   api.mode = 'down';
   await submitCredentials();
   expect(screen.getByText(/cannot be reached/)).toBeVisible();
+});
+
+test('announces a failed sign-in to the screen reader', async () => {
+  const { api } = await renderApp({ user: null });
+  api.mode = 'down';
+  await submitCredentials();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('cannot be reached'),
+  );
 });
 
 test('sends no request for an incomplete e-mail address', async () => {
