@@ -14,7 +14,7 @@ from lotlane.bidding.proxy_rules import Decision, ProxyBidder, decide_proxy_bid,
 from lotlane.bidding.publishing import publish_lot
 from lotlane.bidding.rules import find_amount_error, find_timing_error
 from lotlane.bidding.schemas import ProxyBidResponse
-from lotlane.bidding.storage import Snapshot, get_lot_lock, read_snapshot, write_decision
+from lotlane.bidding.storage import Snapshot, lock_lot, read_snapshot, write_decision
 from lotlane.core.context import AppContext
 from lotlane.realtime.publishing import UserEvent, publish_user_events
 
@@ -29,7 +29,7 @@ async def update_proxy_bid(
     expires_at: datetime | None,
 ) -> ProxyBidResponse:
     """Set the company's maximum to `amount_eur`, or cancel it with `amount_eur=None`."""
-    async with get_lot_lock(vehicle_id), context.database.connect() as connection:
+    async with lock_lot(vehicle_id), context.database.connect() as connection:
         while True:
             snapshot = await read_snapshot(connection, session_id, vehicle_id)
             decision = decide_update(snapshot, amount_eur, expires_at)

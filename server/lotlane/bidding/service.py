@@ -15,7 +15,7 @@ from lotlane.bidding.proxy_rules import decide_manual_bid
 from lotlane.bidding.publishing import publish_lot
 from lotlane.bidding.rules import find_rejection_reason
 from lotlane.bidding.schemas import BidRecord, BidRequest, BidResponse
-from lotlane.bidding.storage import Snapshot, get_lot_lock, read_snapshot, write_decision
+from lotlane.bidding.storage import Snapshot, lock_lot, read_snapshot, write_decision
 from lotlane.core.context import AppContext
 from lotlane.core.errors import ErrorCode, NotFoundError
 
@@ -25,7 +25,7 @@ INSERT_BID = insert(Bid)
 async def submit_bid(
     context: AppContext, session_id: UUID, vehicle_id: UUID, request: BidRequest
 ) -> BidResponse:
-    async with get_lot_lock(vehicle_id), context.database.connect() as connection:
+    async with lock_lot(vehicle_id), context.database.connect() as connection:
         outcome = None
         while outcome is None:
             snapshot = await read_snapshot(connection, session_id, vehicle_id, request.id)

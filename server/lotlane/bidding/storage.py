@@ -5,6 +5,7 @@ has the versions that were read. Otherwise it changes nothing, and the caller de
 """
 
 import asyncio
+from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -23,10 +24,12 @@ from lotlane.auctions.models import Vehicle
 from lotlane.bidding.models import Bid
 from lotlane.bidding.proxy_rules import Decision, ProxyBidder
 from lotlane.bidding.rules import find_outbid_user_ids
+from lotlane.core.database import acquire_within
 from lotlane.core.errors import NotFoundError
 
 # A decision that waited longer for the row lock is made again, so that its clock reading is current.
 MAX_DECISION_AGE = timedelta(seconds=1)
+LOT_QUEUE_TIMEOUT_SEC = 5
 
 _buyer = SELECT_BUYER.subquery("buyer")
 _lot = SELECT_LOTS.where(Vehicle.id == bindparam("vehicle_id")).subquery("lot")
@@ -85,9 +88,9 @@ WRITE_DECISION = text("""
 _lot_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
-def get_lot_lock(vehicle_id: UUID) -> asyncio.Lock:
+def lock_lot(vehicle_id: UUID) -> AbstractAsyncContextManager[None]:
     """Queues one process's bids per lot, so that a busy lot occupies one connection. PostgreSQL decides."""
-    return _lot_locks.setdefault(vehicle_id, asyncio.Lock())
+    return acquire_within(_lot_locks.setdefault(vehicle_id, asyncio.Lock()), LOT_QUEUE_TIMEOUT_SEC)
 
 
 class SnapshotRow(BaseModel):

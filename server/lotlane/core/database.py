@@ -44,6 +44,20 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+@asynccontextmanager
+async def acquire_within(lock: asyncio.Lock | asyncio.Semaphore, timeout_sec: float) -> AsyncIterator[None]:
+    """Hold `lock`, which queues callers for the database. A timeout fails like that of the pool."""
+    try:
+        async with asyncio.timeout(timeout_sec):
+            await lock.acquire()
+    except TimeoutError:
+        raise exc.TimeoutError(f"The database queue was busy for timeout_sec={timeout_sec}") from None
+    try:
+        yield
+    finally:
+        lock.release()
+
+
 class Database:
     def __init__(self, database_url: str, pool_size: int, statement_timeout_sec: int) -> None:
         self.engine = create_async_engine(
@@ -57,29 +71,23 @@ class Database:
             hide_parameters=True,
         )
         self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        # Serves callers in arrival order. The pool alone lets new callers starve a waiting one.
         self._free_connections = asyncio.Semaphore(pool_size)
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[AsyncConnection]:
         """Yield a connection on which every statement commits by itself."""
-        async with self._reserve_connection(), self.engine.connect() as connection:
+        async with (
+            acquire_within(self._free_connections, POOL_TIMEOUT_SEC),
+            self.engine.connect() as connection,
+        ):
             yield connection
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncConnection]:
         """Yield a connection whose transaction commits at the end of the `async with` block."""
-        async with self._reserve_connection(), self._transactional_engine.begin() as connection:
+        async with (
+            acquire_within(self._free_connections, POOL_TIMEOUT_SEC),
+            self._transactional_engine.begin() as connection,
+        ):
             yield connection
-
-    @asynccontextmanager
-    async def _reserve_connection(self) -> AsyncIterator[None]:
-        """Serve callers in arrival order. The pool alone lets new callers starve a waiting one."""
-        try:
-            async with asyncio.timeout(POOL_TIMEOUT_SEC):
-                await self._free_connections.acquire()
-        except TimeoutError:
-            raise exc.TimeoutError(f"No connection was free within {POOL_TIMEOUT_SEC} s") from None
-        try:
-            yield
-        finally:
-            self._free_connections.release()

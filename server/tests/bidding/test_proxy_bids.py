@@ -11,6 +11,7 @@ from lotlane.bidding.storage import read_snapshot, write_decision
 from lotlane.realtime.publishing import LOT_CHANNEL, USER_CHANNEL, USER_EVENT_LIST_ADAPTER
 from tests.support.bidding import load_accepted_bids, load_outbid_alerts, set_proxy_bid
 from tests.support.factory import format_time_from_now
+from tests.support.polling import WAIT_TIMEOUT_SEC
 
 
 @pytest.fixture
@@ -172,7 +173,8 @@ async def test_changed_maximum_leaves_a_rivals_view_identical(buyer, rival, lot_
 async def test_changed_maximum_is_published_to_the_company_only(context, factory, buyer, rival, lot_id):
     colleague = await factory.create_buyer(buyer.company_id)
     user_channel = context.build_channel_name(USER_CHANNEL)
-    async with context.redis.pubsub() as subscription, asyncio.timeout(10):
+    await context.background_tasks.wait_for_tasks()
+    async with context.redis.pubsub() as subscription, asyncio.timeout(WAIT_TIMEOUT_SEC):
         await subscription.subscribe(context.build_channel_name(LOT_CHANNEL), user_channel)
         await set_proxy_bid(buyer, lot_id, 9000)
         first_message = await anext(item async for item in subscription.listen() if item["type"] == "message")

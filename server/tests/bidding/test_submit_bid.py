@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from lotlane.auctions.models import Vehicle
+from lotlane.bidding import storage
 from tests.support.bidding import load_outbid_alerts
 from tests.support.factory import format_time_from_now
 
@@ -161,3 +162,12 @@ async def test_bid_of_a_colleague_is_not_found(factory, buyer, lot_id):
     bid_id = (await buyer.submit_bid(lot_id, 8100)).json()["bid"]["id"]
     colleague = await factory.create_buyer(buyer.company_id)
     assert (await colleague.get(f"/bids/{bid_id}")).status_code == 404
+
+
+async def test_bid_that_waits_too_long_for_its_lot_gets_503(monkeypatch, buyer, lot_id):
+    monkeypatch.setattr(storage, "LOT_QUEUE_TIMEOUT_SEC", 0.1)
+
+    async with storage.lock_lot(UUID(lot_id)):
+        response = await buyer.submit_bid(lot_id, 8100)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
