@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -50,7 +49,6 @@ export function BidAmountForm({ vehicle, lot, step }: Props & { vehicle: Vehicle
   const validAmountEur = error ? undefined : amountEur;
   const limits = { minimum: formatEur(lot.minimumBidEur), limit: formatEur(lot.bidLimitEur) };
   const errorMessage = error && t(`bidding.amountError.${error}`, limits);
-  useAnnouncement(errorMessage);
 
   return (
     <>

@@ -14,6 +14,7 @@ import { describeCriteria } from '../../utils/searchCriteria';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { FailureNotice } from '../common/FailureNotice';
 import { Column, Row } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { Toggle } from '../common/Toggle';
@@ -110,8 +111,7 @@ export function SaveSearchSheet({ isOpen, criteria, onClose }: Props) {
         <Notice tone="accent" message={t('savedSearches.upcomingHint')} />
       )}
       {error && (
-        <Notice
-          tone="danger"
+        <FailureNotice
           title={t(isUnconfirmed ? 'savedSearches.saveUnconfirmed' : 'savedSearches.saveFailed')}
           message={getErrorMessage(error)}
         />

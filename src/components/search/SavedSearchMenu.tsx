@@ -9,7 +9,7 @@ import type { SavedSearchResponse } from '../../services/api/schema';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { FailureNotice } from '../common/FailureNotice';
 import { SearchNameField } from './SearchNameField';
 
 interface Props {
@@ -51,7 +51,7 @@ export function SavedSearchMenu({ search, isDeleted, onHidden }: Props) {
       onClose={closeSheet}
       onHidden={onHidden}
     >
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && <FailureNotice message={getErrorMessage(error)} />}
       {action === undefined && (
         <>
           <Button

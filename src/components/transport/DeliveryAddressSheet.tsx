@@ -10,6 +10,7 @@ import { selectUser } from '../../store/sessionSlice';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { FailureNotice } from '../common/FailureNotice';
 import { Column } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { DestinationFields } from './DestinationFields';
@@ -55,7 +56,7 @@ function DeliveryAddressForm({ onSaved }: { onSaved: () => void }) {
         onSubmit={() => submitAddress(input)}
       />
       {!isOnline && <Notice tone="warning" message={t('transport.address.offline')} />}
-      {isOnline && isRequestFailed && <Notice tone="danger" message={getErrorMessage(saveError)} />}
+      {isOnline && isRequestFailed && <FailureNotice message={getErrorMessage(saveError)} />}
       <Column gap="xs">
         <Button
           label={t('transport.address.save')}

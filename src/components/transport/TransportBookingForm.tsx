@@ -12,9 +12,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { FailureNotice } from '../common/FailureNotice';
 import { FooterNote } from '../common/FooterNote';
 import { SectionHeader } from '../common/headers';
-import { Notice } from '../common/Notice';
 import { ScreenContent, ScreenFooter } from '../common/Screen';
 import { DeliveryDetailsFields } from './DeliveryDetailsFields';
 import { Footnote } from './Footnote';
@@ -56,11 +56,11 @@ export function TransportBookingForm({ vehicle, request, onBooked }: Props) {
       case 'validation_failed':
         return !isOnline && <FooterNote icon={WifiOff} text={t('transport.booking.offline')} />;
       case 'quote_expired':
-        return <Notice tone="warning" icon={Clock} message={t('transport.booking.expired', { price })} />;
+        return <FailureNotice tone="warning" message={t('transport.booking.expired', { price })} />;
       case 'unreachable':
-        return <Notice tone="warning" message={t('transport.booking.unconfirmed')} />;
+        return <FailureNotice tone="warning" message={t('transport.booking.unconfirmed')} />;
       default:
-        return <Notice tone="danger" message={getErrorMessage(bookingError)} />;
+        return <FailureNotice message={getErrorMessage(bookingError)} />;
     }
   }
 

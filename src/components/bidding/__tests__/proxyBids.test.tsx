@@ -35,7 +35,7 @@ test('sets a maximum from the bid sheet', async () => {
     vehicle: buildLeadingVehicle({ proxyBidEur: body.amountEur }),
   }));
   await confirmFirstMaximum('8.550');
-  expect(screen.getByText('We will bid for you up to €8,550.')).toBeOnTheScreen();
+  expect(screen.getByText('Volkswagen Golf · We will bid for you up to €8,550.')).toBeOnTheScreen();
 });
 
 test('says so when the maximum is passed at once', async () => {
