@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBidBlocker } from '../../hooks/useBidBlocker';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOfflineDataTimeMs } from '../../hooks/useIsOnline';
 import { useLiveLot } from '../../hooks/useLiveLot';
 import type { VehicleCard } from '../../services/api/schema';
@@ -29,6 +30,7 @@ export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
   const navigation = useNavigation();
   const lot = useLiveLot(vehicle);
   const blocker = useBidBlocker(lot);
+  const isNarrow = useIsNarrowWindow();
   const offlineDataTimeMs = useOfflineDataTimeMs();
   const isPending = useAppSelector(state => selectPendingStep(state, vehicle.id) !== undefined);
   const openSheet = () => dispatch(bidFlowOpened({ vehicle }));
@@ -95,7 +97,7 @@ export function BidActionBar({ vehicle }: { vehicle: VehicleCard }) {
             {getPriceLabel()}
           </AppText>
           <AppText
-            variant="numberLarge"
+            variant={isNarrow ? 'numberMedium' : 'numberLarge'}
             color={isPriceOutdated ? 'textSecondary' : 'textPrimary'}
             numberOfLines={1}
             adjustsFontSizeToFit
