@@ -11,8 +11,6 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
-// `npm run test:app` limits the heap. Otherwise a worker collects no garbage below about 1.5 GB, and releasing
-// that much takes longer than the 500 ms in which Jest expects a worker to exit.
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -28,6 +26,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./jest.setup.js'],
   fakeTimers: { enableGlobally: true },
+  // A larger worker takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
   // The first test of a run with an empty cache includes transforming React Native.
   testTimeout: 120_000,
 };
