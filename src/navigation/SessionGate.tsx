@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { OutbidBanner } from '../components/alert/OutbidBanner';
 import { BidSheet } from '../components/bidding/BidSheet';
 import { ConnectionManager } from '../components/connection/ConnectionManager';
@@ -10,11 +10,16 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { restoreSession } from '../store/sessionThunks';
-import { linking } from './linking';
+import { linking, startRememberingLinks } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+function exitApp(): boolean {
+  BackHandler.exitApp();
+  return true;
+}
 
 /** Sign-in covers the screens of an expired session without unmounting them, so that drafts survive. */
 export function SessionGate() {
@@ -28,6 +33,17 @@ export function SessionGate() {
       dispatch(restoreSession());
     }
   }, [dispatch, isRestored]);
+
+  useEffect(() => (userId ? undefined : startRememberingLinks()), [userId]);
+
+  // Android's back button must not pop the covered screens.
+  useEffect(() => {
+    if (!userId || isSignedIn) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
+    return () => subscription.remove();
+  }, [userId, isSignedIn]);
 
   return (
     <>

@@ -1,8 +1,26 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { RootStackParamList } from './types';
+
+let pendingUrl: string | undefined;
+
+/** Keeps the last link for the next navigator, because none is mounted before sign-in. Returns the stop function. */
+export function startRememberingLinks(): () => void {
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    pendingUrl = url;
+  });
+  return () => subscription.remove();
+}
+
+async function takeInitialUrl(): Promise<string | null> {
+  const url = pendingUrl ?? (await Linking.getInitialURL());
+  pendingUrl = undefined;
+  return url;
+}
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['lotlane://'],
+  getInitialURL: takeInitialUrl,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,9 +1,15 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { FakeApiError, type FakeApi } from '../../../../dev/fakes/FakeApi';
 import { buildUser } from '../../../../dev/fakes/records';
 import { setAppState } from '../../../../dev/testing/device';
-import { queryBidButton, renderVehicleScreen } from '../../../../dev/testing/liveLots';
+import {
+  createVehicleApi,
+  queryBidButton,
+  renderVehicleScreen,
+  VEHICLE_PATH,
+} from '../../../../dev/testing/liveLots';
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 
 const getCachedKeys = () => createAsyncStorage('offline-cache').getAllKeys();
@@ -61,4 +67,24 @@ test('a suspension on the socket signs out with the blocking message and clears 
 test('a corrupt stored session leads to sign-in', async () => {
   await renderApp({ user: null, configureServices: ({ tokenStorage }) => tokenStorage.save('{"user":7}') });
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a link that arrives before sign-in opens afterwards', async () => {
+  const { api } = createVehicleApi();
+  await renderApp({ api, user: null });
+  const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => handleLink({ url: `lotlane://${VEHICLE_PATH}` }));
+  await signInAs(api, buildUser());
+  await advanceTime(100);
+  expect(screen.getByTestId('vehicle-sections')).toBeVisible();
+});
+
+test('Android back on the sign-in screen of an expired session leaves the app', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const { api } = await renderVehicleScreen();
+  await expireToken(api);
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  expect(handleBackPress()).toBe(true);
+  expect(exitApp).toHaveBeenCalledTimes(1);
 });
