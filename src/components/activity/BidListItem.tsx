@@ -80,7 +80,7 @@ export const BidListItem = memo(function BidListItemView({ bid }: { bid: BidActi
         </Row>
       </Touchable>
       {isOutbid && (
-        <Row wrap style={styles.actions}>
+        <Row wrap>
           <Column accessible style={styles.price}>
             <AppText variant="caption" color="textSecondary">
               {t('common.currentBid')}
@@ -118,7 +118,6 @@ const styles = StyleSheet.create({
   photo: { ...sizes.activityPhoto, borderRadius: radii.thumbnail },
   details: { paddingRight: spacing.xs },
   bidder: { flexShrink: 1 },
-  actions: { columnGap: spacing.lg },
   button: { flexGrow: 1, maxWidth: '100%' },
-  price: { minWidth: sizes.activityPhoto.width, paddingLeft: spacing.xs },
+  price: { minWidth: sizes.activityPhoto.width + spacing.xs, paddingLeft: spacing.xs },
 });

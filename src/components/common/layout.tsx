@@ -1,4 +1,3 @@
-import mapValues from 'lodash-es/mapValues';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 
@@ -15,7 +14,7 @@ interface RowProps extends StackProps {
 }
 
 export function Column({ gap, fill, style, ...props }: StackProps) {
-  return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
+  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 'md', spread, wrap, style, ...props }: RowProps) {
@@ -27,8 +26,6 @@ export function Row({ gap = 'md', spread, wrap, style, ...props }: RowProps) {
 export function Divider() {
   return <View style={styles.divider} />;
 }
-
-const gapStyles = StyleSheet.create(mapValues(spacing, gap => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

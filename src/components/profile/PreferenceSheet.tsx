@@ -4,7 +4,6 @@ import xor from 'lodash-es/xor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -72,7 +71,7 @@ export function PreferenceSheet({
       footer={<Button label={t('common.done')} onPress={saveAndClose} />}
     >
       <AppText color="textSecondary">{hint}</AppText>
-      <Row wrap style={styles.options}>
+      <Row wrap spread gap="xxs">
         {listedValues.map(value => (
           <Chip
             key={value}
@@ -92,7 +91,6 @@ export function PreferenceSheet({
 }
 
 const styles = StyleSheet.create({
-  options: { columnGap: spacing.sm, rowGap: 0 },
-  // Two columns. A longer label takes the whole row.
-  option: { minWidth: '48%', maxWidth: '100%', flexGrow: 1 },
+  // Two columns. A longer label has a row of its own.
+  option: { minWidth: '49%', maxWidth: '100%' },
 });

@@ -22,8 +22,8 @@ export function SettingsRow({ icon, label, isDestructive, detail, children }: Ro
   return (
     <Row gap="lg" style={styles.row}>
       <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
-      <Row fill wrap spread style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
+      <Row fill wrap spread gap="xxs" style={styles.text}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'} style={styles.label}>
           {label}
         </AppText>
         {detail}
@@ -62,7 +62,8 @@ export function SettingsLink({ icon, label, value, children, ...props }: LinkPro
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingLeft: 14, paddingRight: spacing.lg },
-  text: { rowGap: 0, paddingVertical: spacing.sm, marginRight: -spacing.sm },
+  text: { paddingVertical: spacing.sm, marginRight: -spacing.sm },
+  label: { marginRight: spacing.sm },
   detail: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });

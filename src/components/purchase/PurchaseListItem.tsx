@@ -30,21 +30,19 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
         <Column fill gap="xs" style={styles.text}>
           <AppText variant="bodyStrong">{`${getVehicleName(vehicle)} ${vehicle.variant}`}</AppText>
           <Row spread wrap gap="xs">
-            <Column gap="xs" style={styles.status}>
-              <Row gap="xs">
-                <Icon icon={Calendar} size={13} color="textSecondary" />
-                <AppText variant="caption" color="textSecondary">
-                  {t('purchases.wonOn', { date: formatShortDate(purchase.wonAt) })}
-                </AppText>
-              </Row>
-              <PurchaseStatusBadge status={purchase.status} />
-            </Column>
-            <Column gap="xxs" style={styles.price}>
-              <AppText variant="numberSmall">{formatEur(purchase.priceEur)}</AppText>
-              <AppText variant="captionSmall" color="textTertiary">
-                {t(`purchases.vatNote.${vehicle.vatRegime}`)}
+            <Row gap="xs">
+              <Icon icon={Calendar} size={13} color="textSecondary" />
+              <AppText variant="caption" color="textSecondary">
+                {t('purchases.wonOn', { date: formatShortDate(purchase.wonAt) })}
               </AppText>
-            </Column>
+            </Row>
+            <AppText variant="numberSmall">{formatEur(purchase.priceEur)}</AppText>
+          </Row>
+          <Row spread wrap gap="xs">
+            <PurchaseStatusBadge status={purchase.status} />
+            <AppText variant="captionSmall" color="textTertiary">
+              {t(`purchases.vatNote.${vehicle.vatRegime}`)}
+            </AppText>
           </Row>
         </Column>
       </Row>
@@ -54,7 +52,5 @@ export function PurchaseListItem({ purchase }: { purchase: PurchaseResponse }) {
 
 const styles = StyleSheet.create({
   photo: { ...sizes.activityPhoto, borderRadius: radii.thumbnail },
-  status: { alignItems: 'flex-start', maxWidth: '100%' },
-  price: { alignItems: 'flex-end', flexGrow: 1 },
   text: { paddingRight: spacing.xs },
 });

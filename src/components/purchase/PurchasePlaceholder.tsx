@@ -14,7 +14,7 @@ export function PurchasePlaceholder({ error, onRetry }: { error: unknown; onRetr
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Activity', params: { section: 'purchases' } }));
   }
 
-  const notFoundAction = <Button label={t('activity.title')} onPress={openPurchaseList} />;
+  const notFoundAction = <Button label={t('purchases.showAll')} onPress={openPurchaseList} />;
   return (
     <ScreenContent>
       {error ? (

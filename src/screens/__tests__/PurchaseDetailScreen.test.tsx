@@ -127,6 +127,6 @@ test('explains an unknown purchase', async () => {
 
 test('opens the purchase list from an unknown purchase', async () => {
   await renderApp({ path: 'purchases/vehicle-1' });
-  await pressButton('My activity');
+  await pressButton('Show all purchases');
   expect(screen.getByRole('tab', { name: 'Purchases', selected: true })).toBeVisible();
 });
