@@ -41,6 +41,7 @@ export function SearchScreen(props: TabScreenProps<'Search'>) {
           isLoadingCriteria={isLoadingCriteria}
           onCriteriaChange={applyCriteria}
           onSortChange={newSort => dispatch(sortChanged(newSort))}
+          onEditQuery={() => setActivePanel('query')}
           onOpenFilters={() => setActivePanel('filters')}
           onSave={() => setActivePanel('save')}
         />

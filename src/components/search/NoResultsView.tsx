@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -10,17 +11,27 @@ import { EmptyListView } from '../common/EmptyListView';
 interface Props {
   criteria: SearchCriteria;
   onChange: (criteria: SearchCriteria) => void;
+  onEditQuery: () => void;
   onSave: () => void;
 }
 
-export function NoResultsView({ criteria, onChange, onSave }: Props) {
+export function NoResultsView({ criteria, onChange, onEditQuery, onSave }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasFilters = listCriteria(criteria).length > 0;
   const reason = Object.keys(criteria).length > 0 ? 'noMatches' : 'noLots';
   return (
-    <EmptyListView icon={SearchX} title={t(`search.${reason}.title`)} message={t(`search.${reason}.text`)}>
-      <Button label={t('search.saveWithAlert')} icon={Bell} disabled={!isOnline} onPress={onSave} />
+    <EmptyListView
+      icon={SearchX}
+      title={t(`search.${reason}.title`)}
+      message={t(criteria.query ? 'search.checkSpelling' : `search.${reason}.text`)}
+    >
+      {/* An alert for misspelt text would never be sent. */}
+      {criteria.query ? (
+        <Button label={t('search.editQuery')} icon={Pencil} onPress={onEditQuery} />
+      ) : (
+        <Button label={t('search.saveWithAlert')} icon={Bell} disabled={!isOnline} onPress={onSave} />
+      )}
       {reason === 'noMatches' && (
         <Button
           variant="secondary"

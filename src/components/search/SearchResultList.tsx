@@ -24,6 +24,7 @@ interface Props {
   isLoadingCriteria: boolean;
   onCriteriaChange: (criteria: SearchCriteria) => void;
   onSortChange: (sort: VehicleSort) => void;
+  onEditQuery: () => void;
   onOpenFilters: () => void;
   onSave: () => void;
 }
@@ -38,6 +39,7 @@ export function SearchResultList({
   isLoadingCriteria,
   onCriteriaChange,
   onSortChange,
+  onEditQuery,
   onOpenFilters,
   onSave,
 }: Props) {
@@ -76,7 +78,14 @@ export function SearchResultList({
         </Column>
       }
       skeleton={<VehicleListSkeleton />}
-      emptyView={<NoResultsView criteria={criteria} onChange={onCriteriaChange} onSave={onSave} />}
+      emptyView={
+        <NoResultsView
+          criteria={criteria}
+          onChange={onCriteriaChange}
+          onEditQuery={onEditQuery}
+          onSave={onSave}
+        />
+      }
       endView={
         <AppText variant="caption" color="textTertiary" align="center" style={styles.end}>
           {t('search.endOfList')}

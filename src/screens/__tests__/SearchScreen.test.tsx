@@ -59,9 +59,21 @@ describe('results', () => {
       nextCursor: null,
     }));
     await renderSearch(api, 'search?query=trabant');
-    expect(screen.getByRole('button', { name: 'Save search with an alert' })).toBeEnabled();
     await pressControl('button', 'Show all vehicles');
     expect(screen.queryByText('No vehicles match')).toBeNull();
+  });
+
+  test('text without results can be corrected', async () => {
+    const api = createSearchApi().on('get', '/vehicles', () => ({ items: [], nextCursor: null }));
+    await renderSearch(api, 'search?query=oktavia');
+    await pressControl('button', 'Edit search text');
+    expect(screen.getByRole('button', { name: 'Search for “oktavia”' })).toBeVisible();
+  });
+
+  test('filters without results can be saved with an alert', async () => {
+    await renderSearch(createSearchApi().on('get', '/vehicles', () => ({ items: [], nextCursor: null })));
+    await pressControl('button', 'Van');
+    expect(screen.getByRole('button', { name: 'Save search with an alert' })).toBeEnabled();
   });
 
   test('retry reloads the list and the summary', async () => {
