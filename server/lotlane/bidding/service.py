@@ -2,7 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -19,7 +20,7 @@ from lotlane.bidding.storage import Snapshot, lock_lot, read_snapshot, write_dec
 from lotlane.core.context import AppContext
 from lotlane.core.errors import ErrorCode, NotFoundError
 
-INSERT_BID = insert(Bid)
+INSERT_NEW_BID = insert(Bid).on_conflict_do_nothing(index_elements=[Bid.id]).returning(Bid.id)
 
 
 async def submit_bid(
@@ -32,20 +33,23 @@ async def submit_bid(
             if snapshot.is_bid_stored:
                 outcome = await load_repeated_bid(connection, snapshot, request), snapshot.lot
             else:
-                outcome = await store_bid(connection, snapshot, request)
+                outcome = await decide_bid(connection, snapshot, request)
 
     bid, lot = outcome
     if bid.reject_reason:
+        # Outside the lot's lock, so that the next bid does not wait for this commit.
+        if not snapshot.is_bid_stored and not await store_rejected_bid(context, bid):
+            return await submit_bid(context, session_id, vehicle_id, request)
         raise BidRejectedError(bid.reject_reason, bid.amount_eur, lot, snapshot.buyer)
     if lot.version != snapshot.lot.version:
         await publish_lot(context, lot)
     return BidResponse(bid=bid, vehicle=build_lot_state(lot, bid.company_id, bid.user_id))
 
 
-async def store_bid(
+async def decide_bid(
     connection: AsyncConnection, snapshot: Snapshot, request: BidRequest
 ) -> tuple[BidRecord, Lot] | None:
-    """Store the bid as accepted or rejected. Return None if `snapshot` became outdated first."""
+    """Store the bid if it is valid. Return None if `snapshot` became outdated first."""
     bid = BidRecord(
         id=request.id,
         vehicle_id=snapshot.lot.id,
@@ -56,19 +60,25 @@ async def store_bid(
         expires_at=request.expires_at,
         state=BidState.LEADING,
     )
+    if reject_reason := find_rejection_reason(snapshot.lot, bid):
+        return bid.model_copy(
+            update={"state": BidState.REJECTED, "reject_reason": reject_reason}
+        ), snapshot.lot
+    decision = decide_manual_bid(snapshot.lot, snapshot.proxy_leader, bid)
     try:
-        if reject_reason := find_rejection_reason(snapshot.lot, bid):
-            bid = bid.model_copy(update={"state": BidState.REJECTED, "reject_reason": reject_reason})
-            await connection.execute(INSERT_BID, bid.model_dump())
-            return bid, snapshot.lot
-        decision = decide_manual_bid(snapshot.lot, snapshot.proxy_leader, bid)
         is_written = await write_decision(connection, snapshot, decision, request.expires_at)
-        return (decision.bids[0], decision.lot) if is_written else None
     except IntegrityError as error:
         # A concurrent request stored the same bid id.
         if isinstance(error.orig, UniqueViolation) and error.orig.diag.constraint_name == "pk_bids":
             return None
         raise
+    return (decision.bids[0], decision.lot) if is_written else None
+
+
+async def store_rejected_bid(context: AppContext, bid: BidRecord) -> bool:
+    """Return False if a concurrent request stored the same bid id, whose outcome then applies."""
+    async with context.database.connect() as connection:
+        return await connection.scalar(INSERT_NEW_BID, bid.model_dump()) is not None
 
 
 async def load_repeated_bid(

@@ -171,3 +171,13 @@ async def test_bid_that_waits_too_long_for_its_lot_gets_503(monkeypatch, buyer, 
         response = await buyer.submit_bid(lot_id, 8100)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+async def test_concurrent_repeats_of_a_rejected_bid_get_one_outcome(buyer, lot_id):
+    bid_id = str(uuid4())
+
+    responses = await asyncio.gather(*(buyer.submit_bid(lot_id, 8050, id=bid_id) for _ in range(10)))
+
+    assert {(response.status_code, response.json()["code"]) for response in responses} == {
+        (409, "bid_below_minimum")
+    }
