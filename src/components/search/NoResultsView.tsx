@@ -26,12 +26,15 @@ export function NoResultsView({ criteria, onChange, onEditQuery, onSave }: Props
       title={t(`search.${reason}.title`)}
       message={t(criteria.query ? 'search.checkSpelling' : `search.${reason}.text`)}
     >
-      {/* An alert for misspelt text would never be sent. */}
-      {criteria.query ? (
-        <Button label={t('search.editQuery')} icon={Pencil} onPress={onEditQuery} />
-      ) : (
-        <Button label={t('search.saveWithAlert')} icon={Bell} disabled={!isOnline} onPress={onSave} />
-      )}
+      {/* Correcting the text comes first, because an alert for misspelt text would never be sent. */}
+      {!!criteria.query && <Button label={t('search.editQuery')} icon={Pencil} onPress={onEditQuery} />}
+      <Button
+        variant={criteria.query ? 'secondary' : 'primary'}
+        label={t('search.saveWithAlert')}
+        icon={Bell}
+        disabled={!isOnline}
+        onPress={onSave}
+      />
       {reason === 'noMatches' && (
         <Button
           variant="secondary"

@@ -70,6 +70,12 @@ describe('results', () => {
     expect(screen.getByRole('button', { name: 'Search for “oktavia”' })).toBeVisible();
   });
 
+  test('text without results can be saved with an alert', async () => {
+    const api = createSearchApi().on('get', '/vehicles', () => ({ items: [], nextCursor: null }));
+    await renderSearch(api, 'search?query=trabant');
+    expect(screen.getByRole('button', { name: 'Save search with an alert' })).toBeEnabled();
+  });
+
   test('filters without results can be saved with an alert', async () => {
     await renderSearch(createSearchApi().on('get', '/vehicles', () => ({ items: [], nextCursor: null })));
     await pressControl('button', 'Van');
