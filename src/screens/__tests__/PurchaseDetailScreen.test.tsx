@@ -59,6 +59,11 @@ test('opens a mail to the operator from an unpaid invoice', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^mailto:desk@example.com/));
 });
 
+test('shows the status of a past claim', async () => {
+  await renderPurchase(buildPurchase(), [buildClaim({ status: 'resolved' })]);
+  expect(screen.getByText('Resolved')).toBeVisible();
+});
+
 test('shows a decided claim above the invoice', async () => {
   await renderPurchase(buildPurchase(), [buildClaim({ status: 'resolved' })]);
   const headings = screen.getAllByRole('heading', { name: /^(Claims|Invoice amount)$/ });
