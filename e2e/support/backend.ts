@@ -81,7 +81,8 @@ export async function createLot(overrides: object = {}, auctionId?: string): Pro
     model: 'Golf Variant',
     variant: '2.0 TDI',
     firstRegistration: '2021-03-01',
-    mileageKm: 84_210,
+    // Above the limit of the saved search in acceptance check 7, which sees the lots of parallel tests.
+    mileageKm: 104_210,
     mileageGuaranteed: true,
     fuel: 'diesel',
     gearbox: 'automatic',

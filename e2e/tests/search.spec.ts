@@ -41,7 +41,7 @@ test('acceptance check 7: a saved search sends one push for a matching lot', asy
   await expect(findText(page, 'Diesel · 2019–2021 · Up to 100,000 km')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Alert for Vans DE' })).toBeChecked();
 
-  await createLot({ fuel: 'petrol' });
+  await createLot({ fuel: 'petrol', mileageKm: 100_000 });
   await createLot({ fuel: 'diesel', firstRegistration: '2021-12-31', mileageKm: 100_000 });
   await expect.poll(() => pushFrames).toHaveLength(1);
   await page.goto('/alerts');
